@@ -1,0 +1,4 @@
+// UNBUILT
+import type { Network } from '@/services/ports/network';
+
+export const systemNetwork: Network = {};

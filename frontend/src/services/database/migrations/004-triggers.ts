@@ -1,0 +1,2 @@
+// UNBUILT
+export const triggerTables = 'SELECT 1';

@@ -1,0 +1,77 @@
+import { dayOf, shiftDay } from '@/rules/days';
+import { emptyDay, groupIntoDays } from '@/rules/diaryDays';
+import { keepGoalUntil } from '@/rules/waterGoal';
+import type { Database } from '@/services/database/database';
+import { selectLatest, selectRecords } from '@/services/database/entryRepository';
+import {
+  selectBasis,
+  selectDayCounts,
+  selectLoggedDays,
+  selectScores,
+} from '@/services/database/scoreRepository';
+import type { Clock } from '@/services/ports/clock';
+import type { Sql } from '@/services/ports/sql';
+import type { DailyScore, DiaryDay, DiaryRecords, ScoringBasis } from '@/types/diary';
+import type { Entry, EntryKind, EntryOf } from '@/types/entries';
+import type { DayKey, DayRange } from '@/types/time';
+
+import { addRecords, changeBasis, markNoSymptoms, removeEntry, saveEntry } from './changes';
+
+type ScoringSettings = Pick<ScoringBasis, 'dayStartHour' | 'waterGoalMl'>;
+
+export interface Diary {
+  readDay(day: DayKey): Promise<DiaryDay>;
+  /** The logged days in the range, oldest first. Read a long range in pieces, with `splitRange`. */
+  readDays(range: DayRange): Promise<DiaryDay[]>;
+  readScores(range: DayRange): Promise<DailyScore[]>;
+  readLoggedDays(): Promise<DayKey[]>;
+  readDayCounts(): Promise<{ logged: number; complete: number }>;
+  readLatest<Kind extends EntryKind>(kind: Kind, limit: number): Promise<EntryOf<Kind>[]>;
+  readBasis(): Promise<ScoringBasis>;
+  /** Adds the entry, or replaces the one with its id. */
+  save(entry: Entry): Promise<void>;
+  remove(entry: Entry): Promise<void>;
+  markNoSymptoms(day: DayKey, marked: boolean): Promise<void>;
+  addRecords(records: DiaryRecords): Promise<void>;
+  followSettings(settings: ScoringSettings): Promise<void>;
+}
+
+async function selectDays(sql: Sql, range: DayRange, basis: ScoringBasis): Promise<DiaryDay[]> {
+  return groupIntoDays(await selectRecords(sql, range, basis.dayStartHour), basis);
+}
+
+export function createDiary(db: Database, clock: Clock): Diary {
+  const write = (work: (sql: Sql) => Promise<void>): Promise<void> => db.write(['diary'], work);
+
+  async function followSettings({ dayStartHour, waterGoalMl }: ScoringSettings): Promise<void> {
+    const basis = await db.read(selectBasis);
+    if (basis.dayStartHour === dayStartHour && basis.waterGoalMl === waterGoalMl) return;
+    await write(async (sql) => {
+      const yesterday = shiftDay(dayOf(clock.now(), dayStartHour), -1);
+      const [firstDay] = await selectLoggedDays(sql);
+      const oldGoalWasUsed = basis.waterGoalMl !== waterGoalMl && firstDay && firstDay <= yesterday;
+      const kept = oldGoalWasUsed ? keepGoalUntil(yesterday, basis) : basis;
+      await changeBasis(sql, { ...kept, dayStartHour, waterGoalMl });
+    });
+  }
+
+  return {
+    readDay: (day) =>
+      db.read(async (sql) => {
+        const basis = await selectBasis(sql);
+        const [logged] = await selectDays(sql, { from: day, to: day }, basis);
+        return logged ?? emptyDay(day, basis);
+      }),
+    readDays: (range) => db.read(async (sql) => selectDays(sql, range, await selectBasis(sql))),
+    readScores: (range) => db.read((sql) => selectScores(sql, range)),
+    readLoggedDays: () => db.read(selectLoggedDays),
+    readDayCounts: () => db.read(selectDayCounts),
+    readLatest: (kind, limit) => db.read((sql) => selectLatest(sql, kind, limit)),
+    readBasis: () => db.read(selectBasis),
+    save: (entry) => write((sql) => saveEntry(sql, entry)),
+    remove: (entry) => write((sql) => removeEntry(sql, entry)),
+    markNoSymptoms: (day, marked) => write((sql) => markNoSymptoms(sql, day, marked)),
+    addRecords: (records) => write((sql) => addRecords(sql, records)),
+    followSettings,
+  };
+}
