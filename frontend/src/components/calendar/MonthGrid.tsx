@@ -1,0 +1,81 @@
+import { addMonths } from 'date-fns/addMonths';
+import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
+import { endOfMonth } from 'date-fns/endOfMonth';
+import { formatISO } from 'date-fns/formatISO';
+import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
+import { startOfMonth } from 'date-fns/startOfMonth';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { IconButton } from '@/components/base/IconButton';
+import { Text } from '@/components/base/Text';
+import { Column, Row } from '@/components/layout/Flex';
+import { space } from '@/theme';
+import type { DayKey } from '@/types/time';
+import { formatDay } from '@/utils/format';
+
+interface MonthGridProps {
+  /** Any day of the month to show. */
+  month: DayKey;
+  /** No later month can be turned to. */
+  lastDay: DayKey;
+  onMonthChange(month: DayKey): void;
+  renderDay(day: DayKey): ReactNode;
+}
+
+const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
+
+const keyOf = (date: Date): DayKey => formatISO(date, { representation: 'date' });
+
+export function MonthGrid({
+  month,
+  lastDay,
+  onMonthChange,
+  renderDay,
+}: MonthGridProps): ReactElement {
+  const start = startOfMonth(parseISO(month));
+  const days = eachDayOfInterval({ start, end: endOfMonth(start) }).map(keyOf);
+  const nextMonth = keyOf(addMonths(start, 1));
+  return (
+    <Column gap="xs">
+      <Row spread>
+        <IconButton
+          icon="chevron-back"
+          label="Previous month"
+          onPress={() => onMonthChange(keyOf(addMonths(start, -1)))}
+        />
+        <Text role="heading" variant="strong">
+          {formatDay(month, 'month')}
+        </Text>
+        <IconButton
+          icon="chevron-forward"
+          label="Next month"
+          disabled={nextMonth > lastDay}
+          onPress={() => onMonthChange(nextMonth)}
+        />
+      </Row>
+      <View style={styles.grid}>
+        {WEEKDAYS.map((weekday) => (
+          <Text key={weekday} variant="tiny" color="secondary" centered style={styles.cell}>
+            {weekday}
+          </Text>
+        ))}
+        {WEEKDAYS.slice(0, getISODay(start) - 1).map((weekday) => (
+          <View key={`before ${weekday}`} style={styles.cell} />
+        ))}
+        {days.map((day) => (
+          <View key={day} style={styles.cell}>
+            {renderDay(day)}
+          </View>
+        ))}
+      </View>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Reaching into the page's margin keeps seven 44-point targets on a 320-point phone.
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs, marginHorizontal: -space.md },
+  cell: { width: '14.28%', alignItems: 'center' },
+});

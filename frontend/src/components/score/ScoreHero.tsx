@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+
+import { Card } from '@/components/base/Card';
+import { Meter } from '@/components/base/Meter';
+import { Text } from '@/components/base/Text';
+import { Touchable } from '@/components/base/Touchable';
+import { Icon } from '@/components/icons/Icon';
+import { Column, Row } from '@/components/layout/Flex';
+import { SCORE_PART_LABELS } from '@/config/labels';
+import { volumeIn } from '@/rules/amounts';
+import { waterDrunk } from '@/rules/diaryDays';
+import { PENALTY_CAPS, scoreDay, wholeParts } from '@/rules/score';
+import { space, useTheme } from '@/theme';
+import { type DiaryDay, SCORE_PARTS } from '@/types/diary';
+import type { VolumeUnit } from '@/types/settings';
+import { formatNumber, formatPointsLost, formatVolume } from '@/utils/format';
+
+import { ScoreRing } from './ScoreRing';
+
+interface ScoreHeroProps {
+  day: DiaryDay;
+  unit: VolumeUnit;
+  isToday: boolean;
+  onExplain(): void;
+  onTrends(): void;
+}
+
+const NARROW_PHONE = 360;
+
+function waterProgress(day: DiaryDay, unit: VolumeUnit): string {
+  const ml = waterDrunk(day);
+  return unit === 'ml'
+    ? `Water ${formatNumber(ml / 1000)} of ${formatNumber(day.waterGoalMl / 1000)} L`
+    : `Water ${volumeIn(unit, ml)} of ${formatVolume(day.waterGoalMl, unit)}`;
+}
+
+export function ScoreHero({
+  day,
+  unit,
+  isToday,
+  onExplain,
+  onTrends,
+}: ScoreHeroProps): ReactElement {
+  const { colors } = useTheme();
+  const isNarrow = useWindowDimensions().width < NARROW_PHONE;
+  const scored = scoreDay(day);
+  const lost = scored && wholeParts(scored);
+  const caption = isToday ? 'so far today' : 'of 100';
+  return (
+    <Card variant="hero" style={styles.hero}>
+      <Row spread>
+        <Text role="heading" variant="strong" color="onFill">
+          Wellness score
+        </Text>
+        <Touchable onPress={onTrends} style={styles.link}>
+          <Text variant="control" color="onFill">
+            Trends
+          </Text>
+          <Icon name="chevron-forward" size={15} color={colors.onFill} />
+        </Touchable>
+      </Row>
+      <Touchable onPress={onExplain} accessibilityHint="Explains the score">
+        <Row gap={isNarrow ? 'md' : 'lg'}>
+          <ScoreRing
+            score={scored?.score ?? null}
+            caption={scored ? caption : 'no entries'}
+            size={isNarrow ? 116 : 132}
+          />
+          <Column grow gap="sm">
+            {SCORE_PARTS.map((part) => (
+              <Meter
+                key={part}
+                tone="onFill"
+                label={part === 'hydration' ? waterProgress(day, unit) : SCORE_PART_LABELS[part]}
+                value={lost ? formatPointsLost(lost[part]) : undefined}
+                share={lost ? 1 - lost[part] / PENALTY_CAPS[part] : 0}
+              />
+            ))}
+          </Column>
+        </Row>
+      </Touchable>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { gap: 0, paddingTop: space.xs },
+  link: { flexDirection: 'row', alignItems: 'center', gap: space.xxs },
+});
