@@ -1,0 +1,5 @@
+import { FoodDetailScreen } from '@/screens/foodDetail/FoodDetailScreen';
+
+export const foodRoutes = {
+  FoodDetail: FoodDetailScreen,
+};

@@ -1,0 +1,5 @@
+import { HealthSyncScreen } from '@/screens/healthSync/HealthSyncScreen';
+
+export const healthRoutes = {
+  HealthSync: HealthSyncScreen,
+};

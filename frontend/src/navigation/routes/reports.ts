@@ -1,0 +1,5 @@
+import { ReportsScreen } from '@/screens/reports/ReportsScreen';
+
+export const reportRoutes = {
+  Reports: ReportsScreen,
+};

@@ -1,0 +1,5 @@
+import { TriggerDetailScreen } from '@/screens/triggerDetail/TriggerDetailScreen';
+
+export const triggerRoutes = {
+  TriggerDetail: TriggerDetailScreen,
+};

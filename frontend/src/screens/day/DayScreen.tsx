@@ -1,0 +1,69 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+
+import { BlankSlate } from '@/components/base/BlankSlate';
+import { IconButton } from '@/components/base/IconButton';
+import { Loaded } from '@/components/base/Loaded';
+import { Text } from '@/components/base/Text';
+import { KindTiles } from '@/components/entries/KindTiles';
+import { Row } from '@/components/layout/Flex';
+import { Page } from '@/components/layout/Page';
+import { Section } from '@/components/layout/Section';
+import { useDay } from '@/hooks/useDiary';
+import { useOpenEntryForm } from '@/hooks/useOpenEntryForm';
+import { useToday } from '@/hooks/useToday';
+import { shiftDay } from '@/rules/days';
+import { isLogged, symptomsKnown } from '@/rules/diaryDays';
+import { DayMeasures } from '@/screens/body/DayMeasures';
+import { space } from '@/theme';
+import type { DayKey } from '@/types/time';
+import { formatDay } from '@/utils/format';
+
+import { DayEntries } from './DayEntries';
+import { DayScore } from './DayScore';
+import { NoSymptomsChip } from './NoSymptomsChip';
+
+export function DayScreen({ route }: StaticScreenProps<{ day: DayKey }>): ReactElement {
+  const today = useToday();
+  const { add } = useOpenEntryForm();
+  const [shown, setShown] = useState(route.params.day);
+  const query = useDay(shown);
+  return (
+    <Page title={formatDay(shown, 'name')}>
+      <Row spread style={{ marginVertical: -space.sm }}>
+        <IconButton
+          icon="chevron-back"
+          label="Previous day"
+          onPress={() => setShown(shiftDay(shown, -1))}
+        />
+        <Text variant="strong">{formatDay(shown, 'full')}</Text>
+        <IconButton
+          icon="chevron-forward"
+          label="Next day"
+          disabled={shown >= today}
+          onPress={() => setShown(shiftDay(shown, 1))}
+        />
+      </Row>
+      <Loaded query={query}>
+        {(day) => (
+          <>
+            <DayScore day={day} />
+            <KindTiles onPress={(kind) => add(kind, shown < today ? shown : undefined)} />
+            {!symptomsKnown(day) && <NoSymptomsChip day={day} />}
+            <Section title="The day’s log">
+              <DayEntries day={day} />
+              {!isLogged(day) && (
+                <BlankSlate
+                  emblem={{ icon: 'calendar-outline', tone: 'blue' }}
+                  title="Nothing logged on this day"
+                  message="Add what you remember. Filling in a missed day repairs your streak."
+                />
+              )}
+            </Section>
+            <DayMeasures day={shown} />
+          </>
+        )}
+      </Loaded>
+    </Page>
+  );
+}

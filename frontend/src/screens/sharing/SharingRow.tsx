@@ -1,0 +1,6 @@
+// UNBUILT
+import type { ReactElement } from 'react';
+
+export function SharingRow(): ReactElement | null {
+  return null;
+}
