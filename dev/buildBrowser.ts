@@ -1,0 +1,3 @@
+import { runExpo } from './expo';
+
+runExpo(['export', '--platform', 'web']);

@@ -1,0 +1,5 @@
+import { registerRootComponent } from 'expo';
+
+import { DevEntry } from './entry/DevEntry';
+
+registerRootComponent(DevEntry);

@@ -1,0 +1,2 @@
+// UNBUILT
+export async function* inspectDiaries(_args: string[]): AsyncIterable<unknown> {}

@@ -1,0 +1,2 @@
+// UNBUILT
+export async function* inspectFoods(_args: string[]): AsyncIterable<unknown> {}

@@ -1,0 +1,2 @@
+// UNBUILT
+export async function* inspectProducts(_args: string[]): AsyncIterable<unknown> {}

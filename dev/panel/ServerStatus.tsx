@@ -1,0 +1,4 @@
+// UNBUILT
+export function ServerStatus(): null {
+  return null;
+}

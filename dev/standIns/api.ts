@@ -1,0 +1,6 @@
+// UNBUILT
+import type { Api } from '@/services/ports/api';
+
+export function devApi(): Api {
+  return {};
+}

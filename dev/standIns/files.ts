@@ -1,0 +1,4 @@
+// UNBUILT
+import type { Files } from '@/services/ports/files';
+
+export const browserFiles: Files = {};

@@ -1,0 +1,4 @@
+// UNBUILT
+import type { HealthSource } from '@/services/ports/healthSource';
+
+export const sampleHealthSource: HealthSource = {};

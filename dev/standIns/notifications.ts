@@ -1,0 +1,4 @@
+// UNBUILT
+import type { Notifications } from '@/services/ports/notifications';
+
+export const browserNotifications: Notifications = {};

@@ -1,0 +1,4 @@
+// UNBUILT
+import type { Photos } from '@/services/ports/photos';
+
+export const browserPhotos: Photos = {};

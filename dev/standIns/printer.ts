@@ -1,0 +1,4 @@
+// UNBUILT
+import type { Printer } from '@/services/ports/printer';
+
+export const browserPrinter: Printer = {};

@@ -1,0 +1,4 @@
+// UNBUILT
+import type { Widget } from '@/services/ports/widget';
+
+export const browserWidget: Widget = {};

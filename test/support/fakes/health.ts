@@ -1,0 +1,6 @@
+// UNBUILT
+import type { HealthSource } from '@/services/ports/healthSource';
+
+export function fakeHealth(): HealthSource {
+  return {};
+}

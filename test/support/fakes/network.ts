@@ -1,0 +1,6 @@
+// UNBUILT
+import type { Network } from '@/services/ports/network';
+
+export function fakeNetwork(): Network {
+  return {};
+}

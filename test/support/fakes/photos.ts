@@ -1,0 +1,6 @@
+// UNBUILT
+import type { Photos } from '@/services/ports/photos';
+
+export function fakePhotos(): Photos {
+  return {};
+}

@@ -1,0 +1,6 @@
+// UNBUILT
+import type { Printer } from '@/services/ports/printer';
+
+export function fakePrinter(): Printer {
+  return {};
+}
