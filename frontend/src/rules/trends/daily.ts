@@ -1,0 +1,35 @@
+import { daysIn } from '@/rules/days';
+import { ofKind, symptomLoad, symptomsKnown, waterDrunk } from '@/rules/diaryDays';
+import { scoreDay } from '@/rules/score';
+import type { DiaryDay } from '@/types/diary';
+import type { DayKey, DayRange } from '@/types/time';
+
+import { averageOf } from './tally';
+
+/** What a day measured. Null means that it was not logged, which is never the same as zero. */
+export const DAILY = {
+  score: (day) => scoreDay(day)?.score ?? null,
+  symptomLoad: (day) => (symptomsKnown(day) ? symptomLoad(day) : null),
+  waterMl: (day) => waterDrunk(day) || null,
+  mood: (day) => averageOf(ofKind(day.entries, 'mood').map(({ mood }) => mood)),
+  stress: (day) => averageOf(ofKind(day.entries, 'mood').map(({ stress }) => stress)),
+} satisfies Record<string, (day: DiaryDay) => number | null>;
+
+export interface CalendarDay {
+  day: DayKey;
+  logged?: DiaryDay;
+}
+
+/** Every day of the range, the unlogged ones too. */
+export function calendarOf(range: DayRange, days: DiaryDay[]): CalendarDay[] {
+  const logged = new Map(days.map((day) => [day.day, day]));
+  return daysIn(range).map((day) => ({ day, logged: logged.get(day) }));
+}
+
+export function daysWithin({ from, to }: DayRange, days: DiaryDay[]): DiaryDay[] {
+  return days.filter(({ day }) => day >= from && day <= to);
+}
+
+export function metWaterGoal(day: DiaryDay): boolean {
+  return waterDrunk(day) >= day.waterGoalMl;
+}
