@@ -25,5 +25,37 @@ export interface HealthSample {
   unit: (typeof HEALTH_UNITS)[HealthMetric];
 }
 
+/** A sample as a health store gives it, before it is summarised and stored. */
+export type HealthReading = Omit<HealthSample, 'id' | 'unit'>;
+
+/** A metric on one basis: the values that may be compared with each other. */
+export interface Measure {
+  metric: HealthMetric;
+  basis?: HealthBasis;
+}
+
 /** One calendar date's measures. A missing measure is null, never zero. */
-export type HealthDay = { date: DayKey } & Record<HealthMetric, number | null>;
+export interface HealthDay extends Record<HealthMetric, number | null> {
+  date: DayKey;
+  bases: Partial<Record<HealthMetric, HealthBasis>>;
+}
+
+export type LinkVerdict = 'clear' | 'possible' | 'none' | 'tooFewDays';
+export type LinkSide = 'lower' | 'higher';
+
+/** The days under a round value of the measure, and the days at or over it. */
+export interface LinkGroups extends Record<LinkSide, { days: number; meanLoad: number }> {
+  threshold: number;
+}
+
+export interface HealthLink extends Measure {
+  verdict: LinkVerdict;
+  /** 0 when the symptoms are those of the measure's own date, and 1 for the day after. */
+  lagDays: number;
+  worseWhen: LinkSide;
+  pairedDays: number;
+  /** Null when there are too few days, or the measure hardly varies. */
+  groups: LinkGroups | null;
+  /** A stronger link whose measure moves with this one. */
+  sameFindingAs: Measure | null;
+}
