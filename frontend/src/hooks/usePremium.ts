@@ -1,9 +1,17 @@
 import { useStore } from 'zustand';
 
-import type { PremiumFeature } from '@/types/premium';
+import { planOf } from '@/rules/plan';
+import type { PremiumState } from '@/store/premiumStore';
+import type { Plan, PremiumFeature } from '@/types/premium';
+import type { Moment } from '@/types/time';
 
 import { useRuntime } from './useRuntime';
 import { useStack } from './useStack';
+
+export interface Subscription extends PremiumState {
+  plan: Plan;
+  endsAt: Moment | null;
+}
 
 export function usePremium(): boolean {
   return useStore(useRuntime().premium, (state) => state.premium);
@@ -14,4 +22,11 @@ export function usePremiumGate(feature: PremiumFeature): (action: () => void) =>
   const isPremium = usePremium();
   const stack = useStack();
   return (action) => (isPremium ? action() : stack.navigate('Paywall', { feature }));
+}
+
+export function useSubscription(): Subscription {
+  const { premium, ports } = useRuntime();
+  const state = useStore(premium);
+  const endsAt = state.premiumExpires ? ports.clock.at(Date.parse(state.premiumExpires)) : null;
+  return { ...state, plan: planOf(state), endsAt };
 }

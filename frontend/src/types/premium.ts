@@ -1,8 +1,18 @@
 export interface Entitlement {
   premium: boolean;
-  /** An ISO instant. */
+  /** An ISO instant. Null before any trial, and while a subscription renews by itself. */
   premiumExpires: string | null;
 }
 
-export type PremiumFeature =
-  'triggers' | 'photo' | 'chat' | 'reintroduction' | 'weeklyReports' | 'program';
+/** `ending` is premium with an end date, as in the trial. */
+export type Plan = 'free' | 'ending' | 'subscribed' | 'expired';
+
+export const PREMIUM_FEATURES = [
+  'triggers',
+  'program',
+  'reintroduction',
+  'photo',
+  'chat',
+  'weeklyReports',
+] as const;
+export type PremiumFeature = (typeof PREMIUM_FEATURES)[number];

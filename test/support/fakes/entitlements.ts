@@ -1,4 +1,3 @@
-// UNBUILT
 import type { Entitlements } from '@/services/ports/entitlements';
 import { noBilling } from '@tumwell/frontend/adapters/entitlements';
 

@@ -1,2 +1,5 @@
-// UNBUILT
-export const programTables = 'SELECT 1';
+export const programTables = `
+CREATE TABLE programs (start_date TEXT PRIMARY KEY, body TEXT NOT NULL) WITHOUT ROWID;
+
+CREATE TABLE challenges (id TEXT PRIMARY KEY, body TEXT NOT NULL);
+`;

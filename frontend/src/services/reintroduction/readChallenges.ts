@@ -1,0 +1,45 @@
+import { dayOf } from '@/rules/days';
+import { ofKind } from '@/rules/diaryDays';
+import { challengesOf } from '@/rules/reintroduction/challenge';
+import { isBarred } from '@/rules/reintroduction/portions';
+import { selectAroundMeals, selectChallenges } from '@/services/database/challengeRepository';
+import type { Database } from '@/services/database/database';
+import type { Ports } from '@/services/ports';
+import type { Sql } from '@/services/ports/sql';
+import type { Challenge } from '@/types/program';
+import type { Settings } from '@/types/settings';
+import { FOODS } from '@tumwell/common/foods/table';
+
+export interface ChallengeSources {
+  db: Database;
+  ports: Pick<Ports, 'clock' | 'newId'>;
+  settings: { getState(): { settings: Settings } };
+}
+
+/** Oldest first, each as the diary now makes it: all of them, or only the latest few. */
+export async function judgeChallenges(
+  sql: Sql,
+  { ports, settings }: ChallengeSources,
+  latest?: number
+): Promise<Challenge[]> {
+  const records = await selectChallenges(sql, latest);
+  if (records.length === 0) return [];
+
+  const { dayStartHour, conditions } = settings.getState().settings;
+  const mealIds = records.flatMap((record) => record.mealIds);
+  const { entries, noSymptomDays } = await selectAroundMeals(sql, mealIds);
+  const evidence = {
+    meals: ofKind(entries, 'meal'),
+    symptoms: ofKind(entries, 'symptom'),
+    noSymptomDays,
+    dayStartHour,
+    today: dayOf(ports.clock.now(), dayStartHour),
+  };
+  return challengesOf(records, evidence, (id) =>
+    FOODS.some((food) => food.id === id && isBarred(food, conditions))
+  );
+}
+
+export function readChallenges(sources: ChallengeSources, latest?: number): Promise<Challenge[]> {
+  return sources.db.read((sql) => judgeChallenges(sql, sources, latest));
+}

@@ -1,0 +1,71 @@
+import type { Meal, Symptom } from './entries';
+import type { DayKey, DayRange, Moment } from './time';
+
+/** What the user decided about one run of the six-week program. */
+export interface ProgramRecord {
+  startDate: DayKey;
+  /** Oldest first. */
+  resumeDates: DayKey[];
+}
+
+export interface ProgramDay {
+  day: DayKey;
+  /** It has a meal, and a symptom or a "no symptoms" tap. */
+  logged: boolean;
+}
+
+export interface Program extends ProgramRecord {
+  state: 'active' | 'completed' | 'lapsed';
+  /** The days counted so far, oldest first. Those spent lapsed are left out. */
+  days: ProgramDay[];
+  daysLogged: number;
+}
+
+export type PerChallengeDay<Value> = [Value, Value, Value];
+
+/** What the user decided about one challenge. */
+export interface ChallengeRecord {
+  id: string;
+  ingredientId: string;
+  /** The ingredient's name. */
+  label: string;
+  startedAt: Moment;
+  dayPortionsGrams: PerChallengeDay<number>;
+  /** The ids kept for the portions' meals. A portion is eaten while its meal is in the diary. */
+  mealIds: PerChallengeDay<string>;
+  /** The days, from 1 to 3, whose check-in was "no symptoms". */
+  clearDays: number[];
+  abandoned: boolean;
+}
+
+export interface ChallengeDay {
+  /** From 1 to 3. */
+  number: number;
+  mealId: string;
+  /** What was eaten, or the target until then. */
+  grams: number;
+  eaten?: { meal: Meal; day: DayKey };
+  /** Those that followed this portion and no later one, in time order. */
+  symptoms: Symptom[];
+  checkedIn: boolean;
+}
+
+export type ChallengeState = 'planned' | 'active' | 'washout' | 'done' | 'abandoned';
+export type ChallengeResult = 'tolerated' | 'partial' | 'not_tolerated';
+export type IngredientStatus = 'suspected' | 'confirmed' | 'tolerated';
+
+export interface Challenge extends ChallengeRecord {
+  startDate: DayKey;
+  state: ChallengeState;
+  days: ChallengeDay[];
+  averageSeverity: number;
+  result?: ChallengeResult;
+  /** The largest portion that passed without trouble, if one did. */
+  toleratedGrams?: number;
+  /** The severe symptom that ended it. */
+  endedBy?: Symptom;
+  /** What abandoned it. */
+  stoppedBy?: 'user' | 'coeliac' | 'laterChallenge';
+  /** The days of rest, from when it ends until they are over. */
+  washout?: DayRange;
+}
