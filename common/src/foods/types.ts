@@ -3,6 +3,24 @@ import type { FodmapGroup, FodmapLevel } from '../fodmap';
 export const FOOD_TAGS = ['gluten', 'caffeine', 'spicy', 'fatty', 'acidic', 'fizzy'] as const;
 export type FoodTag = (typeof FOOD_TAGS)[number];
 
+export type FoodCategory =
+  | 'vegetables'
+  | 'fruit'
+  | 'grains'
+  | 'dairy'
+  | 'meat'
+  | 'fish'
+  | 'pulses'
+  | 'nuts'
+  | 'sauces'
+  | 'seasonings'
+  | 'sweeteners'
+  | 'snacks'
+  | 'desserts'
+  | 'drinks'
+  | 'alcohol'
+  | 'own';
+
 export interface Serving {
   /** In household terms, such as "1 clove". */
   label: string;
@@ -13,13 +31,19 @@ export interface Food {
   id: string;
   name: string;
   aliases: string[];
+  category: FoodCategory;
   groups: FodmapGroup[];
   lowMaxGrams: number;
   highMinGrams: number;
   serving: Serving;
   tags: FoodTag[];
+  /** The ids of low-FODMAP foods that can take its place. */
+  swaps: string[];
+  note?: string;
   isAlcohol: boolean;
   alcoholNote?: string;
+  /** A drink's usual strength, in per cent of alcohol by volume. */
+  abv?: number;
   /** Only on a user's own food, which has this level at any size. */
   ownLevel?: FodmapLevel;
 }
@@ -31,6 +55,11 @@ export interface Dish {
   name: string;
   aliases: string[];
   ingredients: { foodId: string; grams: number }[];
+}
+
+export interface FoodTable {
+  foods: Food[];
+  dishes: Dish[];
 }
 
 export type SearchResult = { kind: 'food'; food: Food } | { kind: 'dish'; dish: Dish };
