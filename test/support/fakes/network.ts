@@ -1,6 +1,11 @@
-// UNBUILT
-import type { Network } from '@/services/ports/network';
-
-export function fakeNetwork(): Network {
-  return {};
+export function fakeNetwork(online = true) {
+  const listeners: ((online: boolean) => void)[] = [];
+  return {
+    isOnline: async () => online,
+    onChange: (listener: (online: boolean) => void) => void listeners.push(listener),
+    setOnline(next: boolean) {
+      online = next;
+      for (const listener of listeners) listener(next);
+    },
+  };
 }

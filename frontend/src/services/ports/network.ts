@@ -1,2 +1,4 @@
-// UNBUILT
-export type Network = object;
+export interface Network {
+  isOnline(): Promise<boolean>;
+  onChange(listener: (online: boolean) => void): void;
+}
