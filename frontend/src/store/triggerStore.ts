@@ -1,9 +1,33 @@
-// UNBUILT
+import { createAnalyser } from '@/services/triggers/analyser';
+import type { TriggerAnalysis } from '@/types/triggers';
+import { inBackground } from '@/utils/background';
+
 import type { Core } from './core';
 import type { PremiumStore } from './premiumStore';
 
-export type TriggerStore = object;
+export interface TriggerStore {
+  /** The analysis of the diary as it is now. It is for the caller to check for premium. */
+  current(): Promise<TriggerAnalysis>;
+}
 
-export async function openTriggerStore(_core: Core, _premium: PremiumStore): Promise<TriggerStore> {
-  return {};
+/** Lets the save draw and its form close, and gathers a run of saves into one analysis. */
+const SETTLE_MS = 500;
+
+export async function openTriggerStore(
+  { db, diary, ports, lifecycle }: Core,
+  premium: PremiumStore
+): Promise<TriggerStore> {
+  const current = createAnalyser(db, diary, ports.clock);
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  function analyseSoon(): void {
+    clearTimeout(timer);
+    if (premium.getState().premium) timer = setTimeout(() => inBackground(current()), SETTLE_MS);
+  }
+
+  const stopWaiting = lifecycle.foreground.on(() => {
+    stopWaiting();
+    db.onChange(['diary'], analyseSoon);
+  });
+  return { current };
 }

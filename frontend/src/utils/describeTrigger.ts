@@ -1,0 +1,77 @@
+import { minutesInHour } from 'date-fns/constants';
+
+import { SYMPTOM_LABELS } from '@/config/labels';
+import { isLearned, isQuickReaction } from '@/rules/triggers/transit';
+import type {
+  TransitProfile,
+  TriggerCandidate,
+  TriggerCounts,
+  TriggerVerdict,
+} from '@/types/triggers';
+
+import { capitalise, countOf, inSentence, listOf } from './format';
+
+export const VERDICT_HEADINGS: Record<TriggerVerdict, string> = {
+  standsOut: 'Likely triggers',
+  leans: 'Worth watching',
+  noLink: 'No clear link',
+};
+
+/** "45 min" or "14 h". */
+export function formatDelay(hours: number): string {
+  const minutes = Math.max(1, Math.round(hours * minutesInHour));
+  return minutes < minutesInHour ? `${minutes} min` : `${Math.round(hours)} h`;
+}
+
+/** "Garlic", or "Garlic and onion" for foods that cannot be told apart. */
+export function triggerTitle({ name, alwaysWith }: TriggerCandidate): string {
+  return capitalise(listOf([name, ...alwaysWith.map((other) => inSentence(other.name))]));
+}
+
+/** "High confidence", or "Quick reaction". */
+export function describeConfidence(candidate: TriggerCandidate): string {
+  return isQuickReaction(candidate)
+    ? 'Quick reaction'
+    : `${capitalise(candidate.confidence)} confidence`;
+}
+
+/** "4 of 5 times". */
+export function describeFollowed({ followed, known }: TriggerCounts): string {
+  return `${followed} of ${countOf(known, 'time')}`;
+}
+
+/** "1 in 10". */
+export function describeShare(share: number): string {
+  const tenths = Math.round(share * 10);
+  return tenths === 0 && share > 0 ? 'under 1 in 10' : `${tenths} in 10`;
+}
+
+/** "4 of 5 times, against 1 in 10 usually". */
+export function describeCounts(counts: TriggerCounts): string {
+  const { usualShare } = counts;
+  const usually = usualShare === null ? '' : `, against ${describeShare(usualShare)} usually`;
+  return describeFollowed(counts) + usually;
+}
+
+/** "Bloating and gas". */
+export function describeLinkedSymptoms({ linkedSymptomTypes }: TriggerCandidate): string {
+  return capitalise(listOf(linkedSymptomTypes.map((type) => inSentence(SYMPTOM_LABELS[type]))));
+}
+
+/** "Bloating followed about 20 h later: 4 of 5 times, against 1 in 10 usually." */
+export function describeTrigger(candidate: TriggerCandidate): string {
+  const { usualDelayHours, counts } = candidate;
+  if (usualDelayHours === null) return 'No symptom has followed it at any steady delay.';
+  const delay = formatDelay(usualDelayHours);
+  return `${describeLinkedSymptoms(candidate)} followed about ${delay} later: ${describeCounts(counts)}.`;
+}
+
+/** "8 to 32 h". */
+export function describeTransitRange({ lowHours, highHours }: TransitProfile): string {
+  return `${Math.round(lowHours)} to ${formatDelay(highHours)}`;
+}
+
+export function describeTransit(transit: TransitProfile): string {
+  const estimate = `${formatDelay(transit.meanHours)}, with a range of ${describeTransitRange(transit)}`;
+  return isLearned(transit) ? `About ${estimate}` : `Not learned yet, so taken as ${estimate}`;
+}
