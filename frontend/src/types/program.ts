@@ -23,6 +23,17 @@ export interface Program extends ProgramRecord {
 
 export type PerChallengeDay<Value> = [Value, Value, Value];
 
+/** A portion counts as eaten for as long as its meal is in the diary. */
+export interface LoggedPortion {
+  /** Its day of the challenge, from 1 to 3. */
+  number: number;
+  mealId: string;
+  /** "No symptoms" had been tapped before it was eaten, so that tap is no check-in. */
+  tappedBefore: boolean;
+  /** Its check-in was "no symptoms". */
+  clear: boolean;
+}
+
 /** What the user decided about one challenge. */
 export interface ChallengeRecord {
   id: string;
@@ -31,20 +42,21 @@ export interface ChallengeRecord {
   label: string;
   startedAt: Moment;
   dayPortionsGrams: PerChallengeDay<number>;
-  /** The ids kept for the portions' meals. A portion is eaten while its meal is in the diary. */
-  mealIds: PerChallengeDay<string>;
-  /** The days, from 1 to 3, whose check-in was "no symptoms". */
-  clearDays: number[];
+  portions: LoggedPortion[];
   abandoned: boolean;
+}
+
+export interface EatenPortion {
+  meal: Meal;
+  day: DayKey;
 }
 
 export interface ChallengeDay {
   /** From 1 to 3. */
   number: number;
-  mealId: string;
   /** What was eaten, or the target until then. */
   grams: number;
-  eaten?: { meal: Meal; day: DayKey };
+  eaten?: EatenPortion;
   /** Those that followed this portion and no later one, in time order. */
   symptoms: Symptom[];
   checkedIn: boolean;

@@ -10,28 +10,33 @@ export function programSpan({ startDate, resumeDates }: ProgramRecord): DayRange
   return { from: startDate, to: shiftDay(resumeDates.at(-1) ?? startDate, PROGRAM_DAYS - 1) };
 }
 
-export function programOf(record: ProgramRecord, completeDays: DayKey[], today: DayKey): Program {
-  const complete = new Set(completeDays);
-  const days: ProgramDay[] = [];
-  // Today can still be filled in, so it is never a missed day.
-  const isMissed = ({ day, logged }: ProgramDay): boolean => !logged && day < today;
+/** Today can still be filled in, so it is never a missed day. */
+export function isMissed({ day, logged }: ProgramDay, today: DayKey): boolean {
+  return !logged && day < today;
+}
 
-  let next: DayKey | undefined = record.startDate;
+export function programOf(record: ProgramRecord, completeDays: DayKey[], today: DayKey): Program {
+  const days: ProgramDay[] = [];
+  const as = (state: Program['state']): Program => {
+    return { ...record, state, days, daysLogged: days.filter(({ logged }) => logged).length };
+  };
+
+  let day = record.startDate;
+  let missedInARow = 0;
   // The first day always counts, even once a flight west has put today before it.
   do {
-    const day: DayKey = next;
-    days.push({ day, logged: complete.has(day) });
-    const hasLapsed = days.slice(-LAPSE_DAYS).filter(isMissed).length === LAPSE_DAYS;
-    const resumedSince = days
-      .slice(1 - LAPSE_DAYS)
-      .some((one) => record.resumeDates.includes(one.day));
-    next =
-      hasLapsed && !resumedSince ? record.resumeDates.find((date) => date > day) : shiftDay(day, 1);
-  } while (next && next <= today && days.length < PROGRAM_DAYS);
+    const counted = { day, logged: completeDays.includes(day) };
+    days.push(counted);
+    if (days.length === PROGRAM_DAYS && (counted.logged || day < today)) return as('completed');
 
-  const lastDay = days[PROGRAM_DAYS - 1];
-  const isOver = lastDay && (lastDay.logged || isMissed(lastDay));
-  const running = next ? 'active' : 'lapsed';
-  const daysLogged = days.filter(({ logged }) => logged).length;
-  return { ...record, state: isOver ? 'completed' : running, days, daysLogged };
+    missedInARow = isMissed(counted, today) ? missedInARow + 1 : 0;
+    day = shiftDay(day, 1);
+    if (missedInARow === LAPSE_DAYS) {
+      const resumeDate = record.resumeDates.find((date) => date > counted.day);
+      if (!resumeDate) return as('lapsed');
+      day = resumeDate;
+      missedInARow = 0;
+    }
+  } while (day <= today);
+  return as('active');
 }

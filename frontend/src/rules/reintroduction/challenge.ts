@@ -47,12 +47,12 @@ function challengeOf(record: ChallengeRecord, evidence: Evidence, standing: Stan
 export function challengesOf(
   records: ChallengeRecord[],
   evidence: Evidence,
-  isBarred: (ingredientId: string) => boolean
+  barredIds: string[]
 ): Challenge[] {
   return records.map((record) =>
     challengeOf(record, evidence, {
       isLatest: record === records.at(-1),
-      isBarred: isBarred(record.ingredientId),
+      isBarred: barredIds.includes(record.ingredientId),
     })
   );
 }

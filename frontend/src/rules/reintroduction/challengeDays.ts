@@ -1,11 +1,10 @@
-import { sum } from 'simple-statistics';
-
 import { dayOf } from '@/rules/days';
-import { ingredientKey } from '@/rules/mealItems';
 import { byTime, hoursBetween } from '@/rules/moments';
 import type { Meal, Symptom } from '@/types/entries';
 import type { ChallengeDay, ChallengeRecord } from '@/types/program';
-import type { DayKey } from '@/types/time';
+import type { DayKey, Moment } from '@/types/time';
+
+import { gramsIn } from './portions';
 
 /** How long after a portion a symptom may still be a reaction to it. */
 export const REACTION_HOURS = 48;
@@ -19,43 +18,37 @@ export interface Evidence {
   today: DayKey;
 }
 
-function gramsIn(meal: Meal, ingredientId: string): number {
-  const items = meal.items.filter((item) => ingredientKey(item) === ingredientId);
-  return sum(items.map((item) => item.grams));
-}
-
-function isReactionTo(meal: Meal, symptom: Symptom): boolean {
-  const hours = hoursBetween(meal.at, symptom.at);
+export function mayReactAt(meal: Meal, moment: Moment): boolean {
+  const hours = hoursBetween(meal.at, moment);
   return hours >= 0 && hours <= REACTION_HOURS;
 }
 
-/** Today's tap may be older than the portion, so only a day that is over speaks for it. */
-function wasSymptomFree(day: DayKey, evidence: Evidence): boolean {
-  const { noSymptomDays, symptoms, dayStartHour, today } = evidence;
-  const isOnDay = (symptom: Symptom): boolean => dayOf(symptom.at, dayStartHour) === day;
-  return day < today && noSymptomDays.includes(day) && !symptoms.some(isOnDay);
+function wasSymptomFree(day: DayKey, { noSymptomDays, symptoms, dayStartHour }: Evidence): boolean {
+  return noSymptomDays.includes(day) && !symptoms.some(({ at }) => dayOf(at, dayStartHour) === day);
 }
 
 export function challengeDaysOf(record: ChallengeRecord, evidence: Evidence): ChallengeDay[] {
-  const { mealIds, ingredientId, dayPortionsGrams, clearDays } = record;
+  const { ingredientId, dayPortionsGrams, portions } = record;
   const latestFirst = evidence.meals
-    .filter((meal) => mealIds.includes(meal.id) && gramsIn(meal, ingredientId) > 0)
+    .filter((meal) => portions.some(({ mealId }) => mealId === meal.id))
+    .filter((meal) => gramsIn(meal, ingredientId) > 0)
     .sort(byTime)
     .reverse();
 
-  return ([0, 1, 2] as const).map((index) => {
-    const place = { number: index + 1, mealId: mealIds[index] };
-    const meal = latestFirst.find(({ id }) => id === place.mealId);
-    if (!meal) return { ...place, grams: dayPortionsGrams[index], symptoms: [], checkedIn: false };
+  return dayPortionsGrams.map((target, index) => {
+    const number = index + 1;
+    const portion = portions.find((one) => one.number === number);
+    const meal = latestFirst.find(({ id }) => id === portion?.mealId);
+    if (!portion || !meal) return { number, grams: target, symptoms: [], checkedIn: false };
 
     const day = dayOf(meal.at, evidence.dayStartHour);
     const symptoms = evidence.symptoms
-      .filter((symptom) => latestFirst.find((one) => isReactionTo(one, symptom)) === meal)
+      .filter(({ at }) => latestFirst.find((one) => mayReactAt(one, at)) === meal)
       .sort(byTime);
-    const checkedIn =
-      symptoms.length > 0 || clearDays.includes(place.number) || wasSymptomFree(day, evidence);
+    const wasClear = portion.clear || (!portion.tappedBefore && wasSymptomFree(day, evidence));
+    const checkedIn = symptoms.length > 0 || wasClear;
     return {
-      ...place,
+      number,
       grams: gramsIn(meal, ingredientId),
       eaten: { meal, day },
       symptoms,

@@ -1,6 +1,10 @@
+import { median, sum } from 'simple-statistics';
+
 import { toOneDecimal } from '@/rules/amounts';
 import { cautionsFor } from '@/rules/cautions';
 import { LIMITS } from '@/rules/fields';
+import { ingredientKey } from '@/rules/mealItems';
+import type { Meal } from '@/types/entries';
 import type { PerChallengeDay } from '@/types/program';
 import type { Condition } from '@/types/settings';
 import type { Food } from '@tumwell/common/foods/types';
@@ -12,20 +16,28 @@ export function isBarred(food: Food, conditions: Condition[]): boolean {
   return cautionsFor(food.tags, conditions).includes('gluten');
 }
 
-function fullPortion(food: Food): number {
-  const hasHighServing = food.groups.length > 0 && !food.ownLevel;
+export function gramsIn(meal: Meal, ingredientId: string): number {
+  const items = meal.items.filter((item) => ingredientKey(item) === ingredientId);
+  return sum(items.map((item) => item.grams));
+}
+
+function fullPortion(food: Food, recentMeals: Meal[]): number {
+  if (food.ownLevel) {
+    // Only the diary can tell whether a food of the user's own is a relish or a main course.
+    const helpings = recentMeals.map((meal) => gramsIn(meal, food.id)).filter((grams) => grams > 0);
+    return helpings.length > 0 ? median(helpings) : food.serving.grams;
+  }
+  if (food.groups.length === 0) return food.serving.grams;
   // No challenge asks for more than one drink.
-  return hasHighServing && !food.isAlcohol ? food.highMinGrams : food.serving.grams;
+  return food.isAlcohol ? Math.min(food.highMinGrams, food.serving.grams) : food.highMinGrams;
 }
 
 function weighable(grams: number): number {
-  return Math.max(
-    LIMITS.grams.min,
-    grams < WHOLE_GRAMS_FROM ? toOneDecimal(grams) : Math.round(grams)
-  );
+  const rounded = grams < WHOLE_GRAMS_FROM ? toOneDecimal(grams) : Math.round(grams);
+  return Math.max(LIMITS.grams.min, rounded);
 }
 
-export function portionsFor(food: Food): PerChallengeDay<number> {
-  const full = fullPortion(food);
-  return [weighable(full / 4), weighable(full / 2), full];
+export function portionsFor(food: Food, recentMeals: Meal[]): PerChallengeDay<number> {
+  const full = fullPortion(food, recentMeals);
+  return [weighable(full / 4), weighable(full / 2), weighable(full)];
 }

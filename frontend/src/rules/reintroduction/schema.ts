@@ -12,7 +12,13 @@ export const challengeSchema: z.ZodType<ChallengeRecord> = z.object({
   label: FIELDS.name,
   startedAt: momentSchema,
   dayPortionsGrams: z.tuple([FIELDS.grams, FIELDS.grams, FIELDS.grams]),
-  mealIds: z.tuple([id, id, id]),
-  clearDays: z.array(z.literal([1, 2, 3])),
+  portions: z.array(
+    z.object({
+      number: z.literal([1, 2, 3]),
+      mealId: id,
+      tappedBefore: z.boolean(),
+      clear: z.boolean(),
+    })
+  ),
   abandoned: z.boolean(),
 });

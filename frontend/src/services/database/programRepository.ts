@@ -1,5 +1,6 @@
 import type { Sql } from '@/services/ports/sql';
 import type { ProgramRecord } from '@/types/program';
+import type { DayKey } from '@/types/time';
 
 import { selectJson } from './selectJson';
 
@@ -20,7 +21,7 @@ export function insertPrograms(sql: Sql, programs: ProgramRecord[]): Promise<voi
   );
 }
 
-export function addResumeDate(sql: Sql, startDate: string, resumeDate: string): Promise<void> {
+export function addResumeDate(sql: Sql, startDate: DayKey, resumeDate: DayKey): Promise<void> {
   return sql.run(
     "UPDATE programs SET body = json_insert(body, '$.resumeDates[#]', ?) WHERE start_date = ?",
     [resumeDate, startDate]

@@ -4,6 +4,7 @@ import { challengesOf } from '@/rules/reintroduction/challenge';
 import { isBarred } from '@/rules/reintroduction/portions';
 import { selectAroundMeals, selectChallenges } from '@/services/database/challengeRepository';
 import type { Database } from '@/services/database/database';
+import { selectOwnFoods } from '@/services/database/foodRepository';
 import type { Ports } from '@/services/ports';
 import type { Sql } from '@/services/ports/sql';
 import type { Challenge } from '@/types/program';
@@ -26,7 +27,7 @@ export async function judgeChallenges(
   if (records.length === 0) return [];
 
   const { dayStartHour, conditions } = settings.getState().settings;
-  const mealIds = records.flatMap((record) => record.mealIds);
+  const mealIds = records.flatMap((record) => record.portions.map((portion) => portion.mealId));
   const { entries, noSymptomDays } = await selectAroundMeals(sql, mealIds);
   const evidence = {
     meals: ofKind(entries, 'meal'),
@@ -35,9 +36,9 @@ export async function judgeChallenges(
     dayStartHour,
     today: dayOf(ports.clock.now(), dayStartHour),
   };
-  return challengesOf(records, evidence, (id) =>
-    FOODS.some((food) => food.id === id && isBarred(food, conditions))
-  );
+  const foods = [...FOODS, ...(await selectOwnFoods(sql))];
+  const barredIds = foods.filter((food) => isBarred(food, conditions)).map((food) => food.id);
+  return challengesOf(records, evidence, barredIds);
 }
 
 export function readChallenges(sources: ChallengeSources, latest?: number): Promise<Challenge[]> {
