@@ -48,6 +48,12 @@ export function rangeEnding(to: DayKey, length: number): DayRange {
   return { from: shiftDay(to, 1 - length), to };
 }
 
+export function monthOf(day: DayKey): DayRange {
+  const firstOf = (inMonth: DayKey): DayKey => `${inMonth.slice(0, 8)}01`;
+  const from = firstOf(day);
+  return { from, to: shiftDay(firstOf(shiftDay(from, 31)), -1) };
+}
+
 /** Consecutive ranges of at most `length` days that together cover the range. */
 export function splitRange(range: DayRange, length: number): DayRange[] {
   const pieces: DayRange[] = [];

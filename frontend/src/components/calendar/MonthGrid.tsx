@@ -1,16 +1,12 @@
-import { addMonths } from 'date-fns/addMonths';
-import { eachDayOfInterval } from 'date-fns/eachDayOfInterval';
-import { endOfMonth } from 'date-fns/endOfMonth';
-import { formatISO } from 'date-fns/formatISO';
 import { getISODay } from 'date-fns/getISODay';
 import { parseISO } from 'date-fns/parseISO';
-import { startOfMonth } from 'date-fns/startOfMonth';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '@/components/base/IconButton';
 import { Text } from '@/components/base/Text';
 import { Column, Row } from '@/components/layout/Flex';
+import { daysIn, monthOf, shiftDay } from '@/rules/days';
 import { space } from '@/theme';
 import type { DayKey } from '@/types/time';
 import { formatDay } from '@/utils/format';
@@ -26,24 +22,21 @@ interface MonthGridProps {
 
 const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun'];
 
-const keyOf = (date: Date): DayKey => formatISO(date, { representation: 'date' });
-
 export function MonthGrid({
   month,
   lastDay,
   onMonthChange,
   renderDay,
 }: MonthGridProps): ReactElement {
-  const start = startOfMonth(parseISO(month));
-  const days = eachDayOfInterval({ start, end: endOfMonth(start) }).map(keyOf);
-  const nextMonth = keyOf(addMonths(start, 1));
+  const range = monthOf(month);
+  const nextMonth = shiftDay(range.to, 1);
   return (
     <Column gap="xs">
       <Row spread>
         <IconButton
           icon="chevron-back"
           label="Previous month"
-          onPress={() => onMonthChange(keyOf(addMonths(start, -1)))}
+          onPress={() => onMonthChange(shiftDay(range.from, -1))}
         />
         <Text role="heading" variant="strong">
           {formatDay(month, 'month')}
@@ -61,10 +54,10 @@ export function MonthGrid({
             {weekday}
           </Text>
         ))}
-        {WEEKDAYS.slice(0, getISODay(start) - 1).map((weekday) => (
+        {WEEKDAYS.slice(0, getISODay(parseISO(range.from)) - 1).map((weekday) => (
           <View key={`before ${weekday}`} style={styles.cell} />
         ))}
-        {days.map((day) => (
+        {daysIn(range).map((day) => (
           <View key={day} style={styles.cell}>
             {renderDay(day)}
           </View>

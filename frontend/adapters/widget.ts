@@ -1,4 +1,0 @@
-// UNBUILT
-import type { Widget } from '@/services/ports/widget';
-
-export const phoneWidget: Widget = {};
