@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { HABIT_SAMPLE } from '@/rules/habits';
 import { streakOf } from '@/rules/streak';
 import type { DiaryDay } from '@/types/diary';
-import type { EntryKind, EntryOf } from '@/types/entries';
+import type { EntryKind, EntryOf, Supplement } from '@/types/entries';
 import type { DayKey } from '@/types/time';
 
 import { useStored } from './useStored';
@@ -33,6 +33,14 @@ export function useDayCounts(): UseQueryResult<{ logged: number; complete: numbe
     key: ['dayCounts'],
     topics: ['diary'],
     read: ({ diary }) => diary.readDayCounts(),
+  });
+}
+
+export function useSupplements(): UseQueryResult<Supplement[]> {
+  return useStored({
+    key: ['supplements'],
+    topics: ['diary'],
+    read: ({ diary }) => diary.readSupplements(),
   });
 }
 

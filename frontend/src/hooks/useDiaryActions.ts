@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 
 import { SAVE_FAILED } from '@/config/messages';
 import type { Core } from '@/store/core';
-import type { Entry, EntryDetails } from '@/types/entries';
+import type { Entry, EntryDetails, Supplement } from '@/types/entries';
 import type { DayKey } from '@/types/time';
 import { describeEntry } from '@/utils/describeEntry';
 import { feelSuccess } from '@/utils/haptics';
@@ -16,6 +16,7 @@ interface DiaryActions {
   /** Rejects when it fails. */
   remove(entry: Entry): Promise<void>;
   logNow(details: EntryDetails): void;
+  setReminder(supplement: Supplement, reminderTime: string | undefined): void;
   markNoSymptoms(day: DayKey, marked: boolean): void;
 }
 
@@ -53,6 +54,8 @@ function diaryActions({ diary, snacks, settings, ports }: Core): DiaryActions {
     },
     logNow: (details) =>
       orSayItFailed(save({ ...details, id: ports.newId(), at: ports.clock.now() })),
+    setReminder: (supplement, reminderTime) =>
+      orSayItFailed(save({ ...supplement, reminderTime }, supplement)),
     markNoSymptoms: (day, marked) => orSayItFailed(markNoSymptoms(day, marked)),
   };
 }

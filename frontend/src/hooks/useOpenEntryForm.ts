@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import type { Entry, EntryKind } from '@/types/entries';
-import type { DayKey } from '@/types/time';
+import type { DayKey, Moment } from '@/types/time';
 
 import { useStack } from './useStack';
 
@@ -10,6 +10,8 @@ export type EntryFormParams<Edited extends Entry = Entry> = {
   entry?: Edited;
   /** The past day that a new entry is for. */
   day?: DayKey;
+  /** When a new entry happened, if not now. */
+  at?: Moment;
 };
 
 export const FORM_ROUTES = {

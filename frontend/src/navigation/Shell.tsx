@@ -1,5 +1,11 @@
-import { createStaticNavigation, DarkTheme, DefaultTheme } from '@react-navigation/native';
-import { type ReactElement, useMemo } from 'react';
+import {
+  createStaticNavigation,
+  DarkTheme,
+  DefaultTheme,
+  type ParamListBase,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { type ReactElement, useMemo, useState } from 'react';
 
 import { Themed } from '@/components/layout/Themed';
 import { useLifecycle } from '@/hooks/useLifecycle';
@@ -9,6 +15,7 @@ import { useTheme } from '@/theme';
 
 import { RootStack } from './RootStack';
 import { SnackHost } from './SnackHost';
+import { useLinks } from './useLinks';
 
 const Navigation = createStaticNavigation(RootStack);
 
@@ -18,7 +25,17 @@ function ThemedNavigation(): ReactElement {
     const base = scheme === 'dark' ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: colors.page } };
   }, [scheme, colors]);
-  return <Navigation theme={theme} />;
+  const navigator = useNavigationContainerRef<ParamListBase>();
+  const [isReady, setReady] = useState(false);
+  useLinks(navigator, isReady);
+  return (
+    <Navigation
+      ref={navigator}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+      onReady={() => setReady(true)}
+    />
+  );
 }
 
 export function Shell(): ReactElement {

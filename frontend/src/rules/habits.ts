@@ -1,6 +1,6 @@
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 
-import type { Meal, MealItem, Supplement } from '@/types/entries';
+import type { Meal, MealItem } from '@/types/entries';
 
 import { ingredientKey } from './mealItems';
 import { minuteOfDay } from './moments';
@@ -55,20 +55,5 @@ export function usualItems(meals: Meal[], hour: number): MealItem[] {
       const weight = mealWeight(meal, age, hour);
       return meal.items.map((item) => ({ key: ingredientKey(item), value: item, weight }));
     })
-  );
-}
-
-/** Entries with the same key are doses of the same supplement. */
-export function supplementKey(name: string): string {
-  return name.trim().toLowerCase();
-}
-
-export function usualSupplements(supplements: Supplement[]): Supplement[] {
-  return rank(
-    supplements.map((value, age) => ({
-      key: supplementKey(value.name),
-      value,
-      weight: recency(age),
-    }))
   );
 }

@@ -8,8 +8,9 @@ import { type FoodStore, openFoodStore } from './foodStore';
 import { type HealthStore, openHealthStore } from './healthStore';
 import { openPremiumStore, type PremiumStore } from './premiumStore';
 import { createQueryCache } from './queries';
-import { openReminderStore, type ReminderStore } from './reminderStore';
+import { createReminderStore, type ReminderStore } from './reminderStore';
 import { openTriggerStore, type TriggerStore } from './triggerStore';
+import { keepWidgetCurrent } from './widgetUpdates';
 
 /** The running app: the core, and one store for each subject. */
 export interface Runtime extends Core {
@@ -24,16 +25,17 @@ export interface Runtime extends Core {
 
 export async function openRuntime(ports: Ports): Promise<Runtime> {
   const core = await openCore(ports);
-  const [foods, premium, health, reminders] = await Promise.all([
+  const [foods, premium, health] = await Promise.all([
     openFoodStore(core),
     openPremiumStore(core),
     openHealthStore(core),
-    openReminderStore(core),
   ]);
   const [triggers, assistant] = await Promise.all([
     openTriggerStore(core, premium),
     openAssistant(core, premium, foods),
   ]);
+  keepWidgetCurrent(core);
+  const reminders = createReminderStore(core);
   const queries = createQueryCache(core.db);
   return { ...core, queries, foods, premium, health, reminders, triggers, assistant };
 }

@@ -68,7 +68,7 @@ export interface Water extends EntryBase<'water'> {
 export interface Supplement extends EntryBase<'supplement'> {
   name: string;
   dose: string;
-  /** `HH:mm`. The latest entry of a name decides whether and when it is reminded. */
+  /** `HH:mm`. It belongs to the supplement, so saving it sets it on every entry of that name. */
   reminderTime?: string;
 }
 

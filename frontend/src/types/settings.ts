@@ -9,7 +9,7 @@ export type VolumeUnit = (typeof VOLUME_UNITS)[number];
 export const APPEARANCES = ['system', 'light', 'dark'] as const;
 export type Appearance = (typeof APPEARANCES)[number];
 
-export const REMINDER_KINDS = ['pattern', 'supplement', 'evening'] as const;
+export const REMINDER_KINDS = ['evening', 'pattern', 'supplement'] as const;
 export type ReminderKind = (typeof REMINDER_KINDS)[number];
 
 export const SHARING_PURPOSES = ['photo', 'chat', 'weeklyReport'] as const;

@@ -1,6 +1,9 @@
-// UNBUILT
-import type { Widget } from '@/services/ports/widget';
+import type { WidgetFace } from '@/types/widget';
 
-export function fakeWidget(): Widget {
-  return {};
+export function fakeWidget() {
+  const fake = {
+    faces: [] as WidgetFace[],
+    show: async (faces: WidgetFace[]) => void (fake.faces = faces),
+  };
+  return fake;
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/base/Button';
 import { Sheet } from '@/components/base/Sheet';
@@ -12,9 +12,17 @@ interface TimeSheetProps {
   time: string;
   onPick(time: string): void;
   onClose(): void;
+  /** Further actions, under Done. */
+  children?: ReactNode;
 }
 
-export function TimeSheet({ title, time, onPick, onClose }: TimeSheetProps): ReactElement {
+export function TimeSheet({
+  title,
+  time,
+  onPick,
+  onClose,
+  children,
+}: TimeSheetProps): ReactElement {
   const [text, setText] = useState(time);
 
   function confirm(): void {
@@ -25,7 +33,16 @@ export function TimeSheet({ title, time, onPick, onClose }: TimeSheetProps): Rea
   }
 
   return (
-    <Sheet title={title} onClose={onClose} footer={<Button label="Done" onPress={confirm} />}>
+    <Sheet
+      title={title}
+      onClose={onClose}
+      footer={
+        <>
+          <Button label="Done" onPress={confirm} />
+          {children}
+        </>
+      }
+    >
       <TimePicker text={text} onChangeText={setText} />
     </Sheet>
   );

@@ -8,13 +8,12 @@ import { Touchable } from '@/components/base/Touchable';
 import { Icon } from '@/components/icons/Icon';
 import { Column, Row } from '@/components/layout/Flex';
 import { SCORE_PART_LABELS } from '@/config/labels';
-import { volumeIn } from '@/rules/amounts';
-import { waterDrunk } from '@/rules/diaryDays';
 import { PENALTY_CAPS, scoreDay, wholeParts } from '@/rules/score';
 import { space, useTheme } from '@/theme';
 import { type DiaryDay, SCORE_PARTS } from '@/types/diary';
 import type { VolumeUnit } from '@/types/settings';
-import { formatNumber, formatPointsLost, formatVolume } from '@/utils/format';
+import { describeWater } from '@/utils/describeDay';
+import { formatPointsLost } from '@/utils/format';
 
 import { ScoreRing } from './ScoreRing';
 
@@ -27,13 +26,6 @@ interface ScoreHeroProps {
 }
 
 const NARROW_PHONE = 360;
-
-function waterProgress(day: DiaryDay, unit: VolumeUnit): string {
-  const ml = waterDrunk(day);
-  return unit === 'ml'
-    ? `Water ${formatNumber(ml / 1000)} of ${formatNumber(day.waterGoalMl / 1000)} L`
-    : `Water ${volumeIn(unit, ml)} of ${formatVolume(day.waterGoalMl, unit)}`;
-}
 
 export function ScoreHero({
   day,
@@ -72,7 +64,7 @@ export function ScoreHero({
               <Meter
                 key={part}
                 tone="onFill"
-                label={part === 'hydration' ? waterProgress(day, unit) : SCORE_PART_LABELS[part]}
+                label={part === 'hydration' ? describeWater(day, unit) : SCORE_PART_LABELS[part]}
                 value={lost ? formatPointsLost(lost[part]) : undefined}
                 share={lost ? 1 - lost[part] / PENALTY_CAPS[part] : 0}
               />

@@ -1,5 +1,4 @@
 import { RemindersScreen } from '@/screens/reminders/RemindersScreen';
+import { WidgetScreen } from '@/screens/widget/WidgetScreen';
 
-export const reminderRoutes = {
-  Reminders: RemindersScreen,
-};
+export const reminderRoutes = { Reminders: RemindersScreen, Widget: WidgetScreen };

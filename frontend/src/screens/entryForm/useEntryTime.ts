@@ -18,7 +18,7 @@ export interface EntryTime {
   resolve(): Moment;
 }
 
-export function useEntryTime({ entry, day }: EntryFormParams): EntryTime {
+export function useEntryTime({ entry, day, at }: EntryFormParams): EntryTime {
   const { clock } = useRuntime().ports;
   const { dayStartHour } = useSettings();
 
@@ -32,7 +32,7 @@ export function useEntryTime({ entry, day }: EntryFormParams): EntryTime {
   }
 
   const [choice, setChoice] = useState<number | Moment>(
-    () => entry?.at ?? (day ? momentOn(day, minuteOfDay(clock.now())) : 0)
+    () => entry?.at ?? at ?? (day ? momentOn(day, minuteOfDay(clock.now())) : 0)
   );
   const isAhead = typeof choice !== 'number' && choice.epochMs > clock.now().epochMs;
 

@@ -10,6 +10,7 @@ import { useSettings } from '@/hooks/useSettings';
 import { useStack } from '@/hooks/useStack';
 import { useHour } from '@/hooks/useToday';
 import { clockTime } from '@/rules/clockTime';
+import { PermissionNotice } from '@/screens/reminders/PermissionNotice';
 
 interface ReminderFieldProps {
   time?: string;
@@ -40,6 +41,7 @@ export function ReminderField({ time, onChange }: ReminderFieldProps): ReactElem
           actions={[{ label: 'Open reminders', onPress: () => stack.navigate('Reminders') }]}
         />
       )}
+      {!!time && reminders.includes('supplement') && <PermissionNotice />}
       {!!time && isPicking && (
         <TimeSheet
           title="Remind me at"

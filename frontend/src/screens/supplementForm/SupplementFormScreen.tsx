@@ -5,11 +5,13 @@ import { z } from 'zod';
 
 import { Chip } from '@/components/base/Chip';
 import { Field } from '@/components/base/Field';
+import { Loaded } from '@/components/base/Loaded';
 import { Row } from '@/components/layout/Flex';
-import { useLatest } from '@/hooks/useDiary';
+import { Page } from '@/components/layout/Page';
+import { useSupplements } from '@/hooks/useDiary';
 import type { EntryFormParams } from '@/hooks/useOpenEntryForm';
 import { FIELDS } from '@/rules/fields';
-import { supplementKey, usualSupplements } from '@/rules/habits';
+import { isSameSupplement } from '@/rules/supplements';
 import { BoundTextField } from '@/screens/entryForm/boundFields';
 import { EntryPage } from '@/screens/entryForm/EntryPage';
 import { useEntryForm } from '@/screens/entryForm/useEntryForm';
@@ -18,9 +20,14 @@ import type { Supplement } from '@/types/entries';
 
 import { ReminderField } from './ReminderField';
 
-type SupplementFormProps = StaticScreenProps<
-  EntryFormParams<Supplement> & { filledWith?: Pick<Supplement, 'name' | 'dose'> }
->;
+type SupplementFormParams = EntryFormParams<Supplement> & {
+  filledWith?: Pick<Supplement, 'name' | 'dose'>;
+};
+
+interface SupplementFormProps {
+  params: SupplementFormParams;
+  taken: Supplement[];
+}
 
 const USUAL_SHOWN = 8;
 
@@ -32,11 +39,11 @@ const fields = z.object({
   reminder: FIELDS.clockTime.nullish(),
 });
 
-export function SupplementFormScreen({ route: { params } }: SupplementFormProps): ReactElement {
+function SupplementForm({ params, taken }: SupplementFormProps): ReactElement {
   const { entry, filledWith } = params;
-  const usual = usualSupplements(useLatest('supplement'));
+  const usual = taken.slice(0, USUAL_SHOWN).sort((a, b) => a.name.localeCompare(b.name));
   const named = (name: string): Supplement | undefined =>
-    usual.find((known) => supplementKey(known.name) === supplementKey(name));
+    taken.find((known) => isSameSupplement(known.name, name));
   const reminderFor = (name: string, chosen?: string | null): string | undefined =>
     chosen === undefined ? named(name)?.reminderTime : (chosen ?? undefined);
 
@@ -68,7 +75,7 @@ export function SupplementFormScreen({ route: { params } }: SupplementFormProps)
       {editor.isNew && usual.length > 0 && (
         <Field label="Your usual">
           <Row wrap role="radiogroup" aria-label="Your usual supplements">
-            {usual.slice(0, USUAL_SHOWN).map((known) => (
+            {usual.map((known) => (
               <Chip
                 key={known.id}
                 label={known.name}
@@ -97,5 +104,18 @@ export function SupplementFormScreen({ route: { params } }: SupplementFormProps)
       <WhenField time={editor.time} />
       <ReminderField time={reminderFor(name, reminder.value)} onChange={reminder.onChange} />
     </EntryPage>
+  );
+}
+
+/** The form waits for the known supplements: saving without them would drop a reminder. */
+export function SupplementFormScreen({
+  route,
+}: StaticScreenProps<SupplementFormParams>): ReactElement {
+  const query = useSupplements();
+  if (query.data) return <SupplementForm params={route.params} taken={query.data} />;
+  return (
+    <Page title="Log a supplement" leave="cancel">
+      <Loaded query={query}>{() => null}</Loaded>
+    </Page>
   );
 }

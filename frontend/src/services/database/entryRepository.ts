@@ -2,7 +2,7 @@ import { dayStartWallMs, shiftDay } from '@/rules/days';
 import { wallMs } from '@/rules/moments';
 import type { Sql } from '@/services/ports/sql';
 import type { DiaryRecords } from '@/types/diary';
-import type { Entry, EntryKind, EntryOf } from '@/types/entries';
+import type { Entry, EntryKind, EntryOf, Supplement } from '@/types/entries';
 import type { DayKey, DayRange, Moment } from '@/types/time';
 
 import { selectJson } from './selectJson';
@@ -43,6 +43,26 @@ export async function selectLatest<Kind extends EntryKind>(
       'SELECT body FROM entries WHERE kind = ? ORDER BY wall_ms DESC, rowid DESC LIMIT ?',
       [kind, limit]
     )
+  );
+}
+
+/** The latest entry under each spelling of a supplement's name, newest first. */
+export async function selectSupplements(sql: Sql): Promise<Supplement[]> {
+  return parseBodies(
+    await sql.all(
+      `SELECT body FROM entries WHERE rowid IN (SELECT latest FROM (
+         SELECT rowid AS latest, max(wall_ms) FROM entries INDEXED BY supplements_by_name
+         WHERE kind = 'supplement' GROUP BY body ->> 'name'
+       )) ORDER BY wall_ms DESC`
+    )
+  );
+}
+
+export function updateReminderTime(sql: Sql, name: string, time?: string): Promise<void> {
+  return sql.run(
+    `UPDATE entries SET body = json_patch(body, json_object('reminderTime', ?))
+     WHERE kind = 'supplement' AND body ->> 'name' = ?`,
+    [time ?? null, name]
   );
 }
 

@@ -1,12 +1,15 @@
 import { dayOf, daysBetween, shiftDay } from '@/rules/days';
 import { groupIntoDays } from '@/rules/diaryDays';
 import { scoreDays } from '@/rules/score';
+import { isSameSupplement } from '@/rules/supplements';
 import {
   deleteEntry,
   deleteNoSymptomDay,
   insertEntries,
   insertNoSymptomDays,
   selectRecords,
+  selectSupplements,
+  updateReminderTime,
 } from '@/services/database/entryRepository';
 import {
   replaceBasis,
@@ -16,7 +19,7 @@ import {
 } from '@/services/database/scoreRepository';
 import type { Sql } from '@/services/ports/sql';
 import type { DiaryRecords, ScoringBasis } from '@/types/diary';
-import type { Entry } from '@/types/entries';
+import type { Entry, Supplement } from '@/types/entries';
 import type { DayKey, DayRange, Moment } from '@/types/time';
 
 // Each change here rescores the days it touches in the caller's transaction, so no score goes stale.
@@ -43,7 +46,16 @@ async function rescore(sql: Sql, moments: Moment[], days: DayKey[] = []): Promis
   }
 }
 
+async function shareReminderTime(sql: Sql, { name, reminderTime }: Supplement): Promise<void> {
+  for (const known of await selectSupplements(sql)) {
+    if (isSameSupplement(known.name, name) && known.reminderTime !== reminderTime) {
+      await updateReminderTime(sql, known.name, reminderTime);
+    }
+  }
+}
+
 export async function saveEntry(sql: Sql, entry: Entry): Promise<void> {
+  if (entry.kind === 'supplement') await shareReminderTime(sql, entry);
   const before = await deleteEntry(sql, entry);
   await insertEntries(sql, [entry]);
   await rescore(sql, [...before, entry.at]);

@@ -1,8 +1,13 @@
 import { dayOf, shiftDay } from '@/rules/days';
 import { emptyDay, groupIntoDays } from '@/rules/diaryDays';
+import { distinctSupplements } from '@/rules/supplements';
 import { keepGoalUntil } from '@/rules/waterGoal';
 import type { Database } from '@/services/database/database';
-import { selectLatest, selectRecords } from '@/services/database/entryRepository';
+import {
+  selectLatest,
+  selectRecords,
+  selectSupplements,
+} from '@/services/database/entryRepository';
 import {
   selectBasis,
   selectDayCounts,
@@ -12,7 +17,7 @@ import {
 import type { Clock } from '@/services/ports/clock';
 import type { Sql } from '@/services/ports/sql';
 import type { DailyScore, DiaryDay, DiaryRecords, ScoringBasis } from '@/types/diary';
-import type { Entry, EntryKind, EntryOf } from '@/types/entries';
+import type { Entry, EntryKind, EntryOf, Supplement } from '@/types/entries';
 import type { DayKey, DayRange } from '@/types/time';
 
 import { addRecords, changeBasis, markNoSymptoms, removeEntry, saveEntry } from './changes';
@@ -27,6 +32,8 @@ export interface Diary {
   readLoggedDays(): Promise<DayKey[]>;
   readDayCounts(): Promise<{ logged: number; complete: number }>;
   readLatest<Kind extends EntryKind>(kind: Kind, limit: number): Promise<EntryOf<Kind>[]>;
+  /** The latest entry of each supplement, newest first. */
+  readSupplements(): Promise<Supplement[]>;
   readBasis(): Promise<ScoringBasis>;
   /** Adds the entry, or replaces the one with its id. */
   save(entry: Entry): Promise<void>;
@@ -67,6 +74,7 @@ export function createDiary(db: Database, clock: Clock): Diary {
     readLoggedDays: () => db.read(selectLoggedDays),
     readDayCounts: () => db.read(selectDayCounts),
     readLatest: (kind, limit) => db.read((sql) => selectLatest(sql, kind, limit)),
+    readSupplements: async () => distinctSupplements(await db.read(selectSupplements)),
     readBasis: () => db.read(selectBasis),
     save: (entry) => write((sql) => saveEntry(sql, entry)),
     remove: (entry) => write((sql) => removeEntry(sql, entry)),

@@ -1,2 +1,5 @@
-// UNBUILT
-export type Widget = object;
+import type { WidgetSnapshot } from '@/types/widget';
+
+export interface Widget {
+  show(snapshot: WidgetSnapshot): Promise<void>;
+}

@@ -8,6 +8,7 @@ CREATE TABLE entries (
 );
 CREATE INDEX entries_by_time ON entries (wall_ms);
 CREATE INDEX entries_by_kind ON entries (kind, wall_ms);
+CREATE INDEX supplements_by_name ON entries (body ->> 'name', wall_ms) WHERE kind = 'supplement';
 
 CREATE TABLE no_symptom_days (day TEXT PRIMARY KEY) WITHOUT ROWID;
 
