@@ -1,0 +1,39 @@
+import type { Work } from '@/types/work';
+
+import { FORMAT_VERSION } from './format';
+import { FileRefusal, REFUSALS, whyNotJson } from './refusals';
+
+export type FileDocument = Record<string, unknown>;
+
+/** A phone's TextDecoder is written in JavaScript, and would hold the screen on a whole file. */
+const BYTES_PER_STEP = 16_384;
+
+function* decode(bytes: Uint8Array): Work<string> {
+  const decoder = new TextDecoder('utf-8', { fatal: true });
+  const pieces: string[] = [];
+  try {
+    for (let from = 0; from < bytes.length; from += BYTES_PER_STEP) {
+      pieces.push(decoder.decode(bytes.subarray(from, from + BYTES_PER_STEP), { stream: true }));
+      yield;
+    }
+  } catch {
+    throw new FileRefusal(REFUSALS.notText);
+  }
+  return pieces.join('');
+}
+
+function parseJson(text: string): FileDocument | null {
+  try {
+    return JSON.parse(text) as FileDocument | null;
+  } catch {
+    throw new FileRefusal(whyNotJson(text));
+  }
+}
+
+/** The file's one object, once it is known to be of the format that this app reads. */
+export function* readDocument(bytes: Uint8Array): Work<FileDocument> {
+  const document = parseJson(yield* decode(bytes));
+  if (document?.formatVersion === FORMAT_VERSION) return document;
+  const isNewer = Number(document?.formatVersion) > FORMAT_VERSION;
+  throw new FileRefusal(isNewer ? REFUSALS.newer : REFUSALS.foreign);
+}

@@ -1,0 +1,15 @@
+import { MAX_FILE_MEGABYTES } from '@/rules/diaryFile/format';
+import { FileRefusal, REFUSALS } from '@/rules/diaryFile/refusals';
+import type { PickedFile } from '@/services/ports/files';
+
+/** As a phone's file manager counts it. */
+const MEGABYTE = 1_000_000;
+
+export async function readPickedFile(file: PickedFile): Promise<Uint8Array> {
+  if (file.size > MAX_FILE_MEGABYTES * MEGABYTE) throw new FileRefusal(REFUSALS.tooLarge);
+  try {
+    return await file.bytes();
+  } catch {
+    throw new FileRefusal(REFUSALS.unreadable);
+  }
+}
