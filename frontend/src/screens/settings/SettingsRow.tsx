@@ -1,6 +1,17 @@
-// UNBUILT
 import type { ReactElement } from 'react';
 
-export function SettingsRow(): ReactElement | null {
-  return null;
+import { ListRow } from '@/components/base/ListRow';
+import { useStack } from '@/hooks/useStack';
+import { useLastExport } from '@/screens/yourData/useLastExport';
+
+export function SettingsRow(): ReactElement {
+  const stack = useStack();
+  return (
+    <ListRow
+      emblem={{ icon: 'settings-outline', tone: 'neutral' }}
+      title="Settings"
+      subtitle={useLastExport()}
+      onPress={() => stack.navigate('Settings')}
+    />
+  );
 }

@@ -1,6 +1,15 @@
-// UNBUILT
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 
-export function RestoreLink(): ReactElement | null {
-  return null;
+import { Button } from '@/components/base/Button';
+
+import { RestoreSheet } from './RestoreSheet';
+
+export function RestoreLink(): ReactElement {
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Button label="Restore from a backup" variant="text" onPress={() => setOpen(true)} />
+      {isOpen && <RestoreSheet onClose={() => setOpen(false)} />}
+    </>
+  );
 }
