@@ -1,6 +1,11 @@
-// UNBUILT
-import type { Printer } from '@/services/ports/printer';
+import type { Printer, PrintJob } from '@/services/ports/printer';
 
-export function fakePrinter(): Printer {
-  return {};
+export function fakePrinter(): Printer & { shared: PrintJob[] } {
+  const shared: PrintJob[] = [];
+  return {
+    shared,
+    async sharePdf(job, signal) {
+      if (!signal.aborted) shared.push(job);
+    },
+  };
 }

@@ -7,12 +7,13 @@ import { space } from '@/theme';
 interface AxisLabelsProps {
   labels: string[];
   width: number;
+  color: 'secondary' | 'onFill';
 }
 
 const CHARACTER_WIDTH = 7.5;
 
 /** Every label under its point, or only the first and the last when there is no room for all. */
-export function AxisLabels({ labels, width }: AxisLabelsProps): ReactElement {
+export function AxisLabels({ labels, width, color }: AxisLabelsProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const longest = Math.max(...labels.map((label) => label.length));
   const allFit = (longest * CHARACTER_WIDTH * fontScale + space.xs) * labels.length <= width;
@@ -22,7 +23,7 @@ export function AxisLabels({ labels, width }: AxisLabelsProps): ReactElement {
         <Text
           key={index}
           variant="tiny"
-          color="secondary"
+          color={color}
           centered
           numberOfLines={1}
           style={allFit && styles.slot}

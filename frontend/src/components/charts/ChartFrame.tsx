@@ -11,9 +11,15 @@ import type { ChartProps } from './types';
 
 type Axes = Omit<BarChartPropsType & LineChartPropsType, 'data'>;
 
+interface Plot {
+  axes: Axes;
+  /** Each point has a slot of this width, and sits in the middle of it. */
+  slot: number;
+  ink: string;
+}
+
 interface ChartFrameProps extends ChartProps {
-  /** Draws the marks. Each point has a slot of this width, and sits in the middle of it. */
-  children(axes: Axes, slot: number): ReactNode;
+  children(plot: Plot): ReactNode;
 }
 
 const Y_LABELS_WIDTH = 42;
@@ -24,6 +30,7 @@ const OVERHANG = space.md;
 export function ChartFrame({
   points,
   summary,
+  tone = 'blue',
   height = 96,
   min = 0,
   max,
@@ -31,11 +38,16 @@ export function ChartFrame({
   hidesLabels = false,
   children,
 }: ChartFrameProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, tones } = useTheme();
+  const { ink, rules, text } =
+    tone === 'onFill'
+      ? ({ ink: colors.onFill, rules: colors.onFillTrack, text: 'onFill' } as const)
+      : ({ ink: tones[tone].ink, rules: colors.border, text: 'secondary' } as const);
   const [frameWidth, setFrameWidth] = useState(0);
   const gutter = Y_LABELS_WIDTH * useWindowDimensions().fontScale;
   const width = frameWidth - gutter;
   const values = points.map((point) => point.value);
+  const labels = points.map((point) => point.label);
   const top = max ?? axisTop(values, min);
 
   const axes: Axes = {
@@ -48,11 +60,11 @@ export function ChartFrame({
     yAxisLabelTexts: [min, (min + top) / 2, top].map((value) => formatValue(value)),
     yAxisLabelWidth: gutter,
     yAxisLabelContainerStyle: styles.yLabel,
-    yAxisTextStyle: [typography.tiny, { color: colors.secondary }],
+    yAxisTextStyle: [typography.tiny, { color: colors[text] }],
     yAxisExtraHeight: OVERHANG,
     yAxisThickness: 0,
-    xAxisColor: colors.border,
-    rulesColor: colors.border,
+    xAxisColor: rules,
+    rulesColor: rules,
     rulesType: 'solid',
   };
 
@@ -64,9 +76,9 @@ export function ChartFrame({
       onLayout={({ nativeEvent }) => setFrameWidth(nativeEvent.layout.width)}
     >
       <View style={[styles.plot, { height: height + 2 * OVERHANG }]}>
-        {width > 0 && points.length > 0 && children(axes, width / points.length)}
+        {width > 0 && points.length > 0 && children({ axes, ink, slot: width / points.length })}
       </View>
-      {!hidesLabels && <AxisLabels labels={points.map((point) => point.label)} width={width} />}
+      {!hidesLabels && <AxisLabels labels={labels} width={width} color={text} />}
     </View>
   );
 }

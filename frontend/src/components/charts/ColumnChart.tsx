@@ -2,8 +2,6 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
-import { useTheme } from '@/theme';
-
 import { ChartFrame } from './ChartFrame';
 import type { ChartPoint, ChartProps } from './types';
 
@@ -18,21 +16,20 @@ const COLUMN_SHARE = 0.66;
 const STUB_HEIGHT = 3;
 
 export function ColumnChart(props: Omit<ChartProps<ChartColumn>, 'min'>): ReactElement {
-  const { points, tone = 'blue' } = props;
-  const { ink } = useTheme().tones[tone];
-  const data = points.map(({ value, faint }) => ({
+  const data = props.points.map(({ value, faint }) => ({
     value: value ?? 0,
-    frontColor: value === null ? 'transparent' : ink,
+    frontColor: value === null ? 'transparent' : undefined,
     barStyle: faint ? styles.faint : undefined,
   }));
   return (
     <ChartFrame {...props}>
-      {(axes, slot) => {
+      {({ axes, slot, ink }) => {
         const barWidth = Math.min(WIDEST_COLUMN, slot * COLUMN_SHARE);
         return (
           <BarChart
             {...axes}
             data={data}
+            frontColor={ink}
             barWidth={barWidth}
             spacing={slot - barWidth}
             initialSpacing={(slot - barWidth) / 2}

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
 import { LineChart as GiftedLineChart } from 'react-native-gifted-charts';
 
-import { useTheme } from '@/theme';
-
 import { ChartFrame } from './ChartFrame';
 import type { ChartProps } from './types';
 
@@ -11,12 +9,11 @@ const SMALLEST_DOT = 1.5;
 
 /** The line breaks at a gap. Every value has a dot, so that one between two gaps still shows. */
 export function LineChart(props: ChartProps): ReactElement {
-  const { points, tone = 'blue', min = 0 } = props;
-  const { ink } = useTheme().tones[tone];
+  const { points, min = 0 } = props;
   const data = points.map(({ value }) => ({ value: value === null ? undefined : value - min }));
   return (
     <ChartFrame {...props}>
-      {(axes, slot) => {
+      {({ axes, slot, ink }) => {
         const dot = Math.max(SMALLEST_DOT, Math.min(LARGEST_DOT, slot / 3));
         return (
           <GiftedLineChart

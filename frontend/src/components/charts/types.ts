@@ -11,7 +11,8 @@ export interface ChartProps<Point extends ChartPoint = ChartPoint> {
   points: Point[];
   /** What the chart shows, in a sentence, for a screen reader. */
   summary: string;
-  tone?: Tone;
+  /** `onFill` is for a chart on the blue gradient. */
+  tone?: Tone | 'onFill';
   height?: number;
   /** The ends of the y axis. By default it runs from 0 to a round number above the values. */
   min?: number;

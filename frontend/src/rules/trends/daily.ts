@@ -1,6 +1,6 @@
 import { daysIn } from '@/rules/days';
-import { ofKind, symptomLoad, symptomsKnown, waterDrunk } from '@/rules/diaryDays';
-import { scoreDay } from '@/rules/score';
+import { hasMeal, ofKind, symptomLoad, symptomsKnown, waterDrunk } from '@/rules/diaryDays';
+import { highItemsEaten, scoreDay } from '@/rules/score';
 import type { DiaryDay } from '@/types/diary';
 import type { DayKey, DayRange } from '@/types/time';
 
@@ -10,10 +10,13 @@ import { averageOf } from './tally';
 export const DAILY = {
   score: (day) => scoreDay(day)?.score ?? null,
   symptomLoad: (day) => (symptomsKnown(day) ? symptomLoad(day) : null),
+  highPortions: (day) => (hasMeal(day) ? highItemsEaten(day).length : null),
   waterMl: (day) => waterDrunk(day) || null,
   mood: (day) => averageOf(ofKind(day.entries, 'mood').map(({ mood }) => mood)),
   stress: (day) => averageOf(ofKind(day.entries, 'mood').map(({ stress }) => stress)),
 } satisfies Record<string, (day: DiaryDay) => number | null>;
+
+export type DailyMeasure = keyof typeof DAILY;
 
 export interface CalendarDay {
   day: DayKey;
@@ -24,6 +27,10 @@ export interface CalendarDay {
 export function calendarOf(range: DayRange, days: DiaryDay[]): CalendarDay[] {
   const logged = new Map(days.map((day) => [day.day, day]));
   return daysIn(range).map((day) => ({ day, logged: logged.get(day) }));
+}
+
+export function measureOn({ logged }: CalendarDay, measure: DailyMeasure): number | null {
+  return logged ? DAILY[measure](logged) : null;
 }
 
 export function daysWithin({ from, to }: DayRange, days: DiaryDay[]): DiaryDay[] {

@@ -1,0 +1,73 @@
+import type { ReactElement } from 'react';
+
+import { Card } from '@/components/base/Card';
+import { Text } from '@/components/base/Text';
+import { LineChart } from '@/components/charts/LineChart';
+import { Icon } from '@/components/icons/Icon';
+import { Column, Row } from '@/components/layout/Flex';
+import { radius, space, themedStyles, useTheme } from '@/theme';
+import { countOf } from '@/utils/format';
+
+import { dailyPoints, describeSpan } from './dailyPoints';
+import type { Trends } from './useTrends';
+
+function describeChange(score: number, before: number | null, length: number): string {
+  const period = `the ${length} days before`;
+  if (before === null) return `Nothing to compare in ${period}`;
+  if (score === before) return `The same as ${period}`;
+  return `${score > before ? 'Up' : 'Down'} from ${before} in ${period}`;
+}
+
+export function ScoreTrend({ calendar, summary, scoreBefore }: Trends): ReactElement {
+  const styles = useStyles();
+  const { colors } = useTheme();
+  const score = Math.round(summary.averageScore ?? 0);
+  const before = scoreBefore === null ? null : Math.round(scoreBefore);
+  const change = score - (before ?? score);
+  const points = dailyPoints(calendar, 'score');
+  return (
+    <Card variant="hero">
+      <Column gap="xxs">
+        <Text role="heading" variant="strong" color="onFill">
+          Average wellness score
+        </Text>
+        <Row gap="md">
+          <Text variant="display" color="onFill">
+            {score}
+          </Text>
+          {change !== 0 && (
+            <Row gap="xs" style={styles.change}>
+              <Icon name={change > 0 ? 'arrow-up' : 'arrow-down'} size={16} color={colors.onFill} />
+              <Text variant="label" color="onFill">
+                {countOf(Math.abs(change), 'point')}
+              </Text>
+            </Row>
+          )}
+        </Row>
+        <Text variant="note" color="onFill">
+          {describeChange(score, before, calendar.length)}
+        </Text>
+      </Column>
+      <LineChart
+        points={points}
+        summary={describeSpan('Wellness score', points)}
+        tone="onFill"
+        max={100}
+      />
+      {summary.loggedDays < calendar.length && (
+        <Text variant="caption" color="onFill">
+          {summary.loggedDays} of {calendar.length} days logged. The rest are left as gaps.
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  change: {
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.pill,
+    backgroundColor: colors.onFillWell,
+  },
+}));

@@ -1,0 +1,60 @@
+import { toOneDecimal } from '@/rules/amounts';
+import type { DayRange } from '@/types/time';
+import {
+  type PeriodSummary,
+  type StoolForm,
+  type StoolSummary,
+  type SymptomSummary,
+  type TimeOfDay,
+  TIMES_OF_DAY,
+} from '@/types/trends';
+
+import { countOf, formatDay, formatNumber } from './format';
+
+export const TIME_OF_DAY_HOURS: Record<TimeOfDay, string> = {
+  night: '00–06',
+  morning: '06–12',
+  afternoon: '12–18',
+  evening: '18–24',
+};
+
+export const STOOL_FORM_TYPES: Record<StoolForm, string> = {
+  hard: '1–2',
+  formed: '3–5',
+  loose: '6–7',
+};
+
+export function formatAverage(value: number | null): string {
+  return value === null ? '—' : formatNumber(toOneDecimal(value));
+}
+
+/** A whole percentage. Something that happened is never rounded away to 0%. */
+export function formatShare(part: number, whole: number): string {
+  const percent = part > 0 ? Math.round((100 * part) / whole) : 0;
+  return part > 0 && percent === 0 ? '<1%' : `${percent}%`;
+}
+
+export function formatRange({ from, to }: DayRange, style?: 'full'): string {
+  return [...new Set([from, to])].map((day) => formatDay(day, style)).join(' to ');
+}
+
+export function describeSymptomDays({ symptomDays, wellDays }: SymptomSummary): string {
+  if (symptomDays === 0) return `No symptoms on ${countOf(wellDays, 'day')}.`;
+  const well = wellDays > 0 ? `, and none on ${countOf(wellDays, 'day')}` : '';
+  return `Symptoms on ${countOf(symptomDays, 'day')}${well}.`;
+}
+
+/** Null unless one time of day has more symptoms than each of the others. */
+export function describeWorstTime({ byTimeOfDay }: SymptomSummary): string | null {
+  const most = Math.max(...Object.values(byTimeOfDay));
+  const [time, tied] = TIMES_OF_DAY.filter((one) => byTimeOfDay[one] === most);
+  return tied ? null : `Most often in the ${time}`;
+}
+
+export function describeMood({ averageStress, averageMood }: PeriodSummary): string {
+  return `Stress averaged ${formatAverage(averageStress)} of 5, and mood ${formatAverage(averageMood)}.`;
+}
+
+export function describeStoolCount({ count, perDay }: StoolSummary): string {
+  return `${countOf(count, 'stool')}, or ${formatAverage(perDay)} for each logged day.`;
+}
