@@ -40,8 +40,8 @@ export function formatRange({ from, to }: DayRange, style?: 'full'): string {
 
 export function describeSymptomDays({ symptomDays, wellDays }: SymptomSummary): string {
   if (symptomDays === 0) return `No symptoms on ${countOf(wellDays, 'day')}.`;
-  const well = wellDays > 0 ? `, and none on ${countOf(wellDays, 'day')}` : '';
-  return `Symptoms on ${countOf(symptomDays, 'day')}${well}.`;
+  const well = wellDays > 0 ? `, ${wellDays} without` : '';
+  return `${countOf(symptomDays, 'day')} with symptoms${well}.`;
 }
 
 /** Null unless one time of day has more symptoms than each of the others. */

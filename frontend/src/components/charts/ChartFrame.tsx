@@ -85,5 +85,5 @@ export function ChartFrame({
 
 const styles = StyleSheet.create({
   plot: { overflow: 'hidden', pointerEvents: 'none' },
-  yLabel: { alignItems: 'flex-start' },
+  yLabel: { justifyContent: 'flex-start' },
 });

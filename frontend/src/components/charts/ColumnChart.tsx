@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { BarChart } from 'react-native-gifted-charts';
 
 import { ChartFrame } from './ChartFrame';
@@ -10,29 +9,31 @@ export interface ChartColumn extends ChartPoint {
   faint?: boolean;
 }
 
-const WIDEST_COLUMN = 26;
+const WIDEST_COLUMN = 22;
 const COLUMN_SHARE = 0.66;
+const FAINT_OPACITY = 0.35;
 /** Zero keeps a stub, so that it differs from a gap. */
 const STUB_HEIGHT = 3;
 
 export function ColumnChart(props: Omit<ChartProps<ChartColumn>, 'min'>): ReactElement {
-  const data = props.points.map(({ value, faint }) => ({
-    value: value ?? 0,
-    frontColor: value === null ? 'transparent' : undefined,
-    barStyle: faint ? styles.faint : undefined,
-  }));
   return (
     <ChartFrame {...props}>
       {({ axes, slot, ink }) => {
         const barWidth = Math.min(WIDEST_COLUMN, slot * COLUMN_SHARE);
+        const spacing = slot - barWidth;
+        const data = props.points.map(({ value, faint }) => ({
+          value: value ?? 0,
+          frontColor: value === null ? 'transparent' : ink,
+          // Centred here, because a browser applies the library's `initialSpacing` twice.
+          barStyle: { left: spacing / 2, opacity: faint ? FAINT_OPACITY : 1 },
+        }));
         return (
           <BarChart
             {...axes}
             data={data}
-            frontColor={ink}
             barWidth={barWidth}
-            spacing={slot - barWidth}
-            initialSpacing={(slot - barWidth) / 2}
+            spacing={spacing}
+            initialSpacing={0}
             barBorderRadius={barWidth / 4}
             minHeight={STUB_HEIGHT}
             disablePress
@@ -42,7 +43,3 @@ export function ColumnChart(props: Omit<ChartProps<ChartColumn>, 'min'>): ReactE
     </ChartFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  faint: { opacity: 0.35 },
-});

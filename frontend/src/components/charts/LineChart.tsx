@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import { LineChart as GiftedLineChart } from 'react-native-gifted-charts';
 
+import { space } from '@/theme';
+
 import { ChartFrame } from './ChartFrame';
 import type { ChartProps } from './types';
 
@@ -26,6 +28,7 @@ export function LineChart(props: ChartProps): ReactElement {
             thickness={Math.min(2, dot)}
             dataPointsColor={ink}
             dataPointsRadius={dot}
+            overflowBottom={space.lg}
           />
         );
       }}

@@ -11,9 +11,12 @@ import { countOf } from '@/utils/format';
 import { dailyPoints, describeSpan } from './dailyPoints';
 import type { Trends } from './useTrends';
 
+/** The axis starts at the first of these that every score reaches. */
+const AXIS_FLOORS = [60, 40, 20, 0];
+
 function describeChange(score: number, before: number | null, length: number): string {
   const period = `the ${length} days before`;
-  if (before === null) return `Nothing to compare in ${period}`;
+  if (before === null) return `No entries in ${period}`;
   if (score === before) return `The same as ${period}`;
   return `${score > before ? 'Up' : 'Down'} from ${before} in ${period}`;
 }
@@ -52,11 +55,12 @@ export function ScoreTrend({ calendar, summary, scoreBefore }: Trends): ReactEle
         points={points}
         summary={describeSpan('Wellness score', points)}
         tone="onFill"
+        min={AXIS_FLOORS.find((floor) => points.every(({ value }) => (value ?? floor) >= floor))}
         max={100}
       />
       {summary.loggedDays < calendar.length && (
         <Text variant="caption" color="onFill">
-          {summary.loggedDays} of {calendar.length} days logged. The rest are left as gaps.
+          {summary.loggedDays} of {calendar.length} days logged
         </Text>
       )}
     </Card>

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { Text } from '@/components/base/Text';
 import { ColumnChart } from '@/components/charts/ColumnChart';
 import { ENTRY_EMBLEMS } from '@/components/entries/emblems';
-import { stoolForm } from '@/rules/trends/stools';
 import { radius, space, themedStyles } from '@/theme';
 import { BRISTOL_TYPES } from '@/types/entries';
 import { STOOL_FORMS } from '@/types/trends';
@@ -23,7 +22,6 @@ export function StoolTrend({ summary: { stools } }: Trends): ReactElement {
   const points = BRISTOL_TYPES.map((type) => ({
     label: String(type),
     value: stools.byType[type],
-    faint: stoolForm(type) === 'formed',
   }));
   const counts = points.map(({ label, value }) => `${value} of type ${label}`);
   return (

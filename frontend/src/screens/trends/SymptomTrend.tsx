@@ -46,7 +46,7 @@ export function SymptomTrend({ calendar, summary: { symptoms } }: Trends): React
                 key={tally.type}
                 label={`${SYMPTOM_LABELS[tally.type]} · ${formatAverage(tally.averageSeverity)} of 10`}
                 value={countOf(tally.count, 'time')}
-                share={tally.count / count}
+                share={tally.count / (byType[0] ?? tally).count}
                 tone={EMBLEM.tone}
               />
             ))}

@@ -27,7 +27,7 @@ export function WaterTrend({ calendar, summary: { water } }: Trends): ReactEleme
     <TrendPanel
       emblem={ENTRY_EMBLEMS.water}
       title="Water"
-      finding={`${average} a day. Goal met on ${water.goalDays} of ${countOf(water.days, 'day')}.`}
+      finding={`${average} on an average day.\nGoal met on ${water.goalDays} of ${countOf(water.days, 'day')}.`}
     >
       <TrendPart title={`By day, in ${unit}`} note="Paler if under your goal">
         <ColumnChart points={points} summary={describeSpan(`Water in ${unit}`, points)} />

@@ -6,7 +6,7 @@ import { rangeEnding, shiftDay } from '@/rules/days';
 import { type CalendarDay, calendarOf } from '@/rules/trends/daily';
 import { summarisePeriod } from '@/rules/trends/summarisePeriod';
 import { averageOf } from '@/rules/trends/tally';
-import { readPeriod } from '@/services/report/readPeriod';
+import { readPeriod } from '@/services/diary/readPeriod';
 import type { PeriodSummary } from '@/types/trends';
 
 export interface Trends {
