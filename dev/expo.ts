@@ -1,10 +1,11 @@
 import { type ChildProcess, spawn } from 'node:child_process';
 
-const OFFLINE = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
+export const EXPO_CLI = require.resolve('expo/bin/cli');
+export const OFFLINE = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' };
 
 /** Runs Expo's command line on the development entry, offline, and exits when it does. */
 export function runExpo(args: string[], env: Record<string, string> = {}): ChildProcess {
-  const expo = spawn(process.execPath, [require.resolve('expo/bin/cli'), ...args], {
+  const expo = spawn(process.execPath, [EXPO_CLI, ...args], {
     cwd: __dirname,
     env: { ...process.env, ...OFFLINE, ...env },
     stdio: 'inherit',
