@@ -70,6 +70,13 @@ export class Phone {
     for (const text of texts) await expect(this.text(text).first()).toBeVisible();
   }
 
+  async seesScore(score: number | null) {
+    const name = score === null ? 'No wellness score yet' : `Wellness score ${score} of 100`;
+    await expect(this.page.getByRole('img', { name: /wellness score/i })).toHaveAccessibleName(
+      name
+    );
+  }
+
   async doesNotSee(text: string | RegExp) {
     await expect(this.text(text)).toHaveCount(0);
   }
