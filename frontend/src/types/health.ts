@@ -59,3 +59,21 @@ export interface HealthLink extends Measure {
   /** A stronger link whose measure moves with this one. */
   sameFindingAs: Measure | null;
 }
+
+/** What is asked of a health store. Each kind has its own permission, and is read by itself. */
+export const HEALTH_KINDS = [
+  'sleep',
+  'steps',
+  'exercise',
+  'restingHr',
+  'averageHr',
+  'hrv',
+] as const;
+export type HealthKind = (typeof HEALTH_KINDS)[number];
+
+/** Why a kind could not be read. */
+export type HealthFault = 'denied' | 'locked' | 'busy' | 'failed';
+export type KindOutcome = 'read' | 'empty' | HealthFault;
+export type KindOutcomes = Partial<Record<HealthKind, KindOutcome>>;
+
+export type SyncProblem = HealthFault | 'missing' | 'outdated' | 'revoked' | 'partial' | 'noData';

@@ -1,4 +1,4 @@
-import type { HealthDay, HealthReading, HealthSample } from '@/types/health';
+import type { HealthDay, HealthMetric, HealthReading, HealthSample, Measure } from '@/types/health';
 import type { DayKey, DayRange } from '@/types/time';
 
 import { dateOf, seriesOf } from './samples';
@@ -38,4 +38,9 @@ export function healthDaysOf(samples: HealthReading[], range?: DayRange): Health
   return groupedBy(chosen, ({ date }) => date)
     .map(healthDayOf)
     .sort((a, b) => (a.date < b.date ? -1 : 1));
+}
+
+/** The metric, on the basis that these days hold it. */
+export function measureIn(healthDays: HealthDay[], metric: HealthMetric): Measure {
+  return { metric, basis: healthDays.findLast((day) => day[metric] !== null)?.bases[metric] };
 }

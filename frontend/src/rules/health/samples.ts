@@ -6,6 +6,7 @@ import {
   HEALTH_METRICS,
   HEALTH_UNITS,
   type HealthBasis,
+  type HealthKind,
   type HealthMetric,
   type HealthReading,
   type HealthSample,
@@ -39,6 +40,11 @@ export function basisOf({ type, basis }: HealthReading): HealthBasis | undefined
 /** Names the readings that may be pooled with this one. */
 export function seriesOf(reading: HealthReading): string {
   return basisOf(reading) ?? reading.type;
+}
+
+export function kindOf({ type, basis }: HealthReading): HealthKind {
+  if (type !== 'hr') return type;
+  return basis === 'resting' ? 'restingHr' : 'averageHr';
 }
 
 /** Sleep belongs to the date of waking, activity to its start, and the heart's to its midpoint. */

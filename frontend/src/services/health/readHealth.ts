@@ -1,8 +1,9 @@
 import { rangeEnding, shiftDay, splitRange } from '@/rules/days';
 import { healthDaysOf } from '@/rules/health/healthDays';
-import { findHealthLinks, LINK_WINDOW_DAYS } from '@/rules/health/links';
+import { findHealthLinks } from '@/rules/health/links';
+import { linkWindow } from '@/rules/health/pairs';
 import type { Database } from '@/services/database/database';
-import { selectHealthSamples } from '@/services/database/healthRepository';
+import { selectHealthSamples, selectLastHealthDate } from '@/services/database/healthRepository';
 import type { Diary } from '@/services/diary/diary';
 import type { DiaryDay } from '@/types/diary';
 import type { HealthDay, HealthLink } from '@/types/health';
@@ -14,7 +15,14 @@ interface Stores {
   diary: Diary;
 }
 
-const DAYS_PER_READ = 30;
+/** The links, with the days that they were found in. */
+export interface HealthFindings {
+  links: HealthLink[];
+  days: DiaryDay[];
+  healthDays: HealthDay[];
+}
+
+const DAYS_PER_READ = 45;
 
 /** The dates in the range that have any measure, oldest first. */
 export async function readHealthDays(
@@ -26,14 +34,25 @@ export async function readHealthDays(
   return healthDaysOf(await db.read((sql) => selectHealthSamples(sql, around)), range);
 }
 
-/** One link for each of the five measures, strongest first. */
-export async function readHealthLinks(stores: Stores, today: DayKey): Promise<HealthLink[]> {
-  const logged = await stores.diary.readLoggedDays();
-  const window = rangeEnding(logged.findLast((day) => day <= today) ?? today, LINK_WINDOW_DAYS);
+/** The stretch that ends with the newest sample, however long ago that is. */
+export async function readLatestHealthDays(stores: Stores, length: number): Promise<HealthDay[]> {
+  const last = await stores.db.read(selectLastHealthDate);
+  return last === null ? [] : readHealthDays(stores, rangeEnding(last, length));
+}
+
+export async function readHealthFindings(stores: Stores, today: DayKey): Promise<HealthFindings> {
+  const window = linkWindow(await stores.diary.readLoggedDays(), today);
   const days: DiaryDay[] = [];
   for (const piece of splitRange(window, DAYS_PER_READ)) {
-    days.push(...(await stores.diary.readDays(piece)));
     await letScreenDraw();
+    days.push(...(await stores.diary.readDays(piece)));
   }
-  return findHealthLinks(days, await readHealthDays(stores, window), today);
+  const healthDays = await readHealthDays(stores, window);
+  await letScreenDraw();
+  return { links: findHealthLinks(days, healthDays, today), days, healthDays };
+}
+
+/** One link for each of the five measures, strongest first. */
+export async function readHealthLinks(stores: Stores, today: DayKey): Promise<HealthLink[]> {
+  return (await readHealthFindings(stores, today)).links;
 }

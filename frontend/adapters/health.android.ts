@@ -1,0 +1,9 @@
+import { Linking } from 'react-native';
+import * as client from 'react-native-health-connect';
+
+import type { HealthSource } from '@/services/ports/healthSource';
+
+import { systemClock } from './clock';
+import { healthConnectSource } from './healthStores/healthConnect';
+
+export const phoneHealthSource: HealthSource = healthConnectSource(client, systemClock, Linking);

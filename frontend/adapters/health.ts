@@ -1,4 +1,0 @@
-// UNBUILT
-import type { HealthSource } from '@/services/ports/healthSource';
-
-export const phoneHealthSource: HealthSource = {};
