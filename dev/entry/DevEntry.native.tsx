@@ -1,7 +1,6 @@
 import { reloadAppAsync } from 'expo';
-import { registerDevMenuItems } from 'expo-dev-client';
 import { type ReactElement, useEffect, useState } from 'react';
-import { Button, Modal } from 'react-native';
+import { Button, DevSettings, Modal } from 'react-native';
 
 import type { Ports } from '@/services/ports';
 import { App } from '@tumwell/frontend/App';
@@ -19,14 +18,14 @@ async function restartIn(ports: Ports, name: ScenarioName): Promise<void> {
   await reloadAppAsync();
 }
 
-/** The development entry for a phone. The panel opens from Expo's developer menu. */
+/** The development entry for a phone. The panel opens from the developer menu. */
 export function DevEntry(): ReactElement | null {
   const [ports, setPorts] = useState<Ports>();
   const [showsPanel, setShowsPanel] = useState(false);
 
   useEffect(() => {
     void Promise.resolve(usePositions.persist.rehydrate()).then(() => setPorts(phonePorts()));
-    void registerDevMenuItems([{ name: 'Tumwell panel', callback: () => setShowsPanel(true) }]);
+    DevSettings.addMenuItem('Tumwell panel', () => setShowsPanel(true));
   }, []);
 
   if (!ports) return null;

@@ -79,3 +79,23 @@ test('other forms', async ({ phone }) => {
   await phone.sees('Please seek care today');
   await shoot(phone, 'form-care-advice');
 });
+
+test('history', async ({ phone }) => {
+  await phone.openSample();
+  await phone.tap('History');
+  await shoot(phone, 'history-this-month');
+  await phone.tap('Previous month');
+  await shoot(phone, 'history-full');
+  await phone.tap('Sunday 27 Dec');
+  await phone.page.waitForTimeout(1000);
+  await shoot(phone, 'day-full');
+  await phone.tap('Previous day');
+  await shoot(phone, 'day-empty');
+  await phone.tap('Back', 'Previous month', 'Previous month');
+  await shoot(phone, 'history-empty');
+});
+
+test('a diary that cannot be opened', async ({ phone }) => {
+  await phone.open({ switches: { storage: 'unreadable' } });
+  await shoot(phone, 'startup-failure');
+});
