@@ -7,7 +7,7 @@ import type { Clock } from '@/services/ports/clock';
 import type { DiaryRecords } from '@/types/diary';
 import type { Entry, EntryDetails, MealItem } from '@/types/entries';
 import type { DayKey } from '@/types/time';
-import { foodNamed } from '@tumwell/common/foods/table';
+import { findFoodByName } from '@tumwell/common/foods/table';
 
 import { sampleBodyOn, SHORT_NIGHT_MINUTES } from './body';
 import { seededChance } from './chance';
@@ -17,7 +17,7 @@ const GARLIC_DELAY_HOURS = 18;
 const MISSED_DAYS_AGO = [12, 27, 28, 44];
 
 function itemNamed(name: string): MealItem {
-  const food = foodNamed(name);
+  const food = findFoodByName(name);
   if (!food) throw new Error(`The sample menu has "${name}", which is not in the food table`);
   return itemOf(food);
 }

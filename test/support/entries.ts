@@ -9,7 +9,7 @@ import type {
   Water,
 } from '@/types/entries';
 import type { Moment } from '@/types/time';
-import { foodNamed } from '@tumwell/common/foods/table';
+import { findFoodByName } from '@tumwell/common/foods/table';
 
 let made = 0;
 
@@ -24,7 +24,7 @@ const base = (time: string) => ({ id: `entry-${(made += 1)}`, at: at(time) });
 
 /** A food from the table, at its usual serving unless grams are given. */
 export function item(name: string, grams?: number): MealItem {
-  const food = foodNamed(name);
+  const food = findFoodByName(name);
   if (!food) throw new Error(`No food is named ${name}`);
   return itemOf(food, grams);
 }

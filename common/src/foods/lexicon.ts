@@ -1,10 +1,14 @@
-const setOf = (words: string): Set<string> => new Set(words.trim().split(/\s+/));
+function createWordSet(words: string): Set<string> {
+  return new Set(words.trim().split(/\s+/));
+}
 
-/** Words that say nothing of which food is meant. */
-export const LINKING_WORDS = setOf('a an and n the of on in with w my some or x');
+/** Dropped from both names and queries. */
+export const STOP_WORDS = createWordSet(
+  'a an and n the of on in with w my some or x made from only'
+);
 
-/** Amounts and ways of cooking: they choose between foods, but a food need not match them. */
-export const DESCRIBING_WORDS = setOf(`
+/** Amounts and cooking methods. They raise the score of a name that has them, but are optional. */
+export const MODIFIER_WORDS = createWordSet(`
   one two three four five six half quarter few couple lots bit small medium large big mini little
   extra double single regular normal g gram grams kg ml l litre liter oz ounce ounces lb tbsp tsp
   tablespoon tablespoons teaspoon teaspoons spoon spoonful cup cups mug mugs glass glasses pint
@@ -15,12 +19,13 @@ export const DESCRIBING_WORDS = setOf(`
   sauteed poached braised stewed toasted smoked mashed chopped sliced diced grated shredded crushed
   minced ground peeled melted drained rinsed cold hot warm iced plain whole organic homemade
   leftover leftovers natural lean light lite skinless boneless salted unsalted unsweetened common
+  alcoholic
 `);
 
-/** Words that make a food the opposite of its plain form, so every result must have them. */
-export const REVERSING_WORDS = setOf('free decaf vegan vegetarian unripe infused diet');
+/** Words that make a food the opposite of its plain form. Every result must match them. */
+export const NEGATING_WORDS = createWordSet('free decaf vegan vegetarian unripe infused diet');
 
-/** Spellings and words that mean the same, in any food's name. */
+/** Maps a variant word to its canonical form, in both names and queries. */
 export const SYNONYMS = new Map(
   Object.entries({
     tin: 'canned',
@@ -41,6 +46,7 @@ export const SYNONYMS = new Map(
     sarnie: 'sandwich',
     butty: 'sandwich',
     bbq: 'barbecue',
+    chkn: 'chicken',
     mayo: 'mayonnaise',
     omelet: 'omelette',
     decaff: 'decaf',
@@ -48,8 +54,8 @@ export const SYNONYMS = new Map(
   })
 );
 
-/** Short forms and turns of phrase, each with the words that the table has for it. */
-export const REWORDINGS: [RegExp, string][] = [
+/** Replacements applied to a query in order, turning abbreviations and phrases into the table's words. */
+export const QUERY_REWRITES: [RegExp, string][] = [
   [/\bw o\b/g, 'without'],
   [/\b(gf|g f)\b/g, 'gluten free'],
   [/\blf\b/g, 'lactose free'],
@@ -59,10 +65,12 @@ export const REWORDINGS: [RegExp, string][] = [
   [/\bpb\b/g, 'peanut butter'],
   [/\bww\b/g, 'whole wheat'],
   [/\b(?:no|non|without|zero|low) ?(gluten|wheat|lactose|dairy|alcohol|caffeine)\b/g, '$1 free'],
+  [/^no (added )?sugar\b|\b(zero sugar|sugarless)\b/g, 'sugar free'],
+  [/\b(coke|cola|pepsi) (no sugar|sugar free)\b/g, 'diet cola'],
   [/\bwheat free\b/g, 'gluten free'],
   [/\bcaffeine free\b/g, 'decaf'],
   [/\b(plant based|meat free|meatless)\b/g, 'vegan'],
   [/\b(free range|fat free|(low|non|full|half|reduced) ?fat)\b/g, ''],
-  // What was left out of a meal is the last thing to offer for it.
+  // Removes excluded ingredients, so "burger no onion" does not match onion.
   [/ (no|without|minus) .*|^(no|without) \S+( (or|and) \S+)?/g, ''],
 ];

@@ -1,48 +1,101 @@
-import { type QueryWord, readQuery } from './query';
+import { parseQuery, type QueryWord } from './query';
 import type { IndexedName, SearchIndex } from './searchIndex';
+import { normaliseText } from './words';
 
 export interface Match {
   name: IndexedName;
-  /** How sure the least sure of the query's main words is: 0 if the name lacks one. */
-  sureness: number;
-  /** The share of the name's words that were typed. */
-  nameShare: number;
+  /** The lowest similarity among the non-optional query words: 0 when the name lacks one. */
+  minSimilarity: number;
+  matchedWordCount: number;
+  isWholeName: boolean;
+  /** The last word of an English name is its head noun: "butter lettuce" is not butter. */
+  hasHeadNoun: boolean;
+  /** The mean similarity over the name's words, from 0 to 1. */
+  nameCoverage: number;
   score: number;
 }
 
-const POINTS = { query: 10, name: 3, optionalWord: 0.4, lastWord: 0.3, start: 0.2, ownName: 0.5 };
+const MAX_QUERY_LENGTH = 200;
+const MIN_PARTIAL_COVERAGE = 0.5;
+const WEIGHTS = {
+  queryCoverage: 10,
+  nameCoverage: 3,
+  exactText: 1,
+  optionalWord: 0.9,
+  primaryName: 0.5,
+  lastQueryWord: 0.3,
+  sameFirstWord: 0.2,
+};
 
-function matchName(name: IndexedName, query: QueryWord[]): Match | undefined {
-  const unmatched = [...name.terms];
-  const mainWords: number[] = [];
-  let bonus = name.isAlias ? 0 : POINTS.ownName;
-  for (const { readings, isOptional, isRequired } of query) {
-    const fits = unmatched.map((term) => readings.get(term) ?? 0);
-    const fit = Math.max(0, ...fits);
-    if (fit > 0) unmatched.splice(fits.indexOf(fit), 1);
-    else if (isRequired) return undefined;
-    if (isOptional) bonus += fit * (POINTS.ownName + POINTS.optionalWord);
-    else mainWords.push(fit);
-  }
-  // In English the last word says what a thing is: "banana muffin" is a muffin.
-  if (mainWords.at(-1)) bonus += POINTS.lastWord;
-  if (query[0]?.readings.has(name.terms[0] ?? '')) bonus += POINTS.start;
-
-  const queryShare = mainWords.reduce((sum, fit) => sum + fit, 0) / mainWords.length;
-  const nameShare = 1 - unmatched.length / name.terms.length;
-  const score = POINTS.query * queryShare + POINTS.name * nameShare + bonus;
-  return { name, sureness: Math.min(...mainWords), nameShare, score };
+function calculateMean(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
-/** The names that hold the whole query or are mostly held by it, best first. */
+/** Returns undefined when `name` lacks a required word of `query`. */
+function matchName(name: IndexedName, query: QueryWord[], queryText: string): Match | undefined {
+  const nameSimilarities = name.terms.map(() => 0);
+  const querySimilarities: number[] = [];
+  let bonus = name.isAlias ? 0 : WEIGHTS.primaryName;
+  for (const { similarities, isOptional, isRequired } of query) {
+    const termIndex = name.terms.findIndex(
+      (term, index) => nameSimilarities[index] === 0 && similarities.has(term)
+    );
+    const similarity = similarities.get(name.terms[termIndex] ?? '') ?? 0;
+    if (similarity > 0) nameSimilarities[termIndex] = similarity;
+    else if (isRequired) return undefined;
+    if (isOptional) bonus += similarity * WEIGHTS.optionalWord;
+    else querySimilarities.push(similarity);
+  }
+  if (name.normalisedText === queryText) bonus += WEIGHTS.exactText;
+  if (querySimilarities.at(-1)) bonus += WEIGHTS.lastQueryWord;
+  if (query[0]?.similarities.has(name.terms[0] ?? '')) bonus += WEIGHTS.sameFirstWord;
+
+  const matchedWordCount = nameSimilarities.filter(Boolean).length;
+  const nameCoverage = calculateMean(nameSimilarities);
+  const queryCoverage = calculateMean(querySimilarities);
+  return {
+    name,
+    minSimilarity: Math.min(...querySimilarities),
+    matchedWordCount,
+    isWholeName: matchedWordCount === name.terms.length,
+    hasHeadNoun: nameSimilarities.at(-1) !== 0,
+    nameCoverage,
+    score: WEIGHTS.queryCoverage * queryCoverage + WEIGHTS.nameCoverage * nameCoverage + bonus,
+  };
+}
+
+/** Returns the names that share a food word with `query`. "Gluten free" counts only on its own. */
+function findCandidates(query: QueryWord[], { namesByTerm }: SearchIndex): IndexedName[] {
+  const mainWords = query.filter((word) => !word.isOptional);
+  const foodWords = mainWords.filter((word) => !word.isRequired);
+  const lookupWords = foodWords.length > 0 ? foodWords : mainWords;
+  const terms = lookupWords.flatMap((word) => [...word.similarities.keys()]);
+  return [...new Set(terms.flatMap((term) => namesByTerm.get(term) ?? []))];
+}
+
+function hasEveryQueryWord(match: Match): boolean {
+  return match.minSimilarity > 0;
+}
+
+/** Keeps partial matches only as a fallback: once "oat milk" matches, oats and milk are dropped. */
+function dropWeakMatches(matches: Match[]): Match[] {
+  const fullMatches = matches.filter(hasEveryQueryWord);
+  if (fullMatches.some((match) => match.isWholeName)) {
+    return fullMatches.filter((match) => match.hasHeadNoun || !match.name.isAlias);
+  }
+  return matches.filter(
+    (match) => hasEveryQueryWord(match) || match.nameCoverage >= MIN_PARTIAL_COVERAGE
+  );
+}
+
+/** Returns the names that match `text`, highest score first. */
 export function findMatches(text: string, index: SearchIndex): Match[] {
-  const query = readQuery(text, index);
-  const terms = query.flatMap((word) => (word.isOptional ? [] : [...word.readings.keys()]));
-  const names = new Set(terms.flatMap((term) => index.namesByTerm.get(term) ?? []));
-  const matches = [...names].flatMap((name) => matchName(name, query) ?? []);
-  // Once "oat milk" is found, oats and milk are no answer to it.
-  const isAnswered = matches.some((match) => match.sureness > 0 && match.nameShare === 1);
-  return matches
-    .filter((match) => match.sureness > 0 || (!isAnswered && match.nameShare > 0.5))
-    .sort((a, b) => b.score - a.score || a.name.place - b.name.place);
+  const queryText = normaliseText(text.slice(0, MAX_QUERY_LENGTH));
+  const query = parseQuery(queryText, index);
+  const matches = findCandidates(query, index).flatMap(
+    (name) => matchName(name, query, queryText) ?? []
+  );
+  return dropWeakMatches(matches).sort(
+    (a, b) => b.score - a.score || a.name.tableIndex - b.name.tableIndex
+  );
 }

@@ -1,72 +1,81 @@
-import { DESCRIBING_WORDS, REVERSING_WORDS, REWORDINGS } from './lexicon';
+import { MODIFIER_WORDS, NEGATING_WORDS, QUERY_REWRITES } from './lexicon';
 import type { SearchIndex } from './searchIndex';
-import { exactReading, looseReadings, type Readings } from './spelling';
-import { plainText, termOf, wordsOf } from './words';
+import { findExactTerm, findSimilarTerms, type TermSimilarities } from './spelling';
+import { splitWords, stemWord } from './words';
 
 export interface QueryWord {
-  readings: Readings;
-  /** An amount or a way of cooking, which a result may leave unmatched at no cost. */
+  similarities: TermSimilarities;
+  /** An amount or a cooking method, which a result need not match. */
   isOptional: boolean;
-  /** Leaving it unmatched would give the opposite food. */
+  /** A negation such as "lactose free": a result without it would be the opposite food. */
   isRequired: boolean;
 }
 
-const CHARACTERS_READ = 200;
-const WORDS_READ = 10;
-const SHORTEST_PART = 3;
-const REVERSING_TERMS = [...REVERSING_WORDS].map(termOf);
+const MAX_WORD_COUNT = 10;
+const MIN_PART_LENGTH = 3;
+const NEGATING_TERMS = [...NEGATING_WORDS].map(stemWord);
+const FREE_TERM = stemWord('free');
 
-type IsKnown = (word: string) => boolean;
-
-const isDescribing = (word: string): boolean => DESCRIBING_WORDS.has(word) || /^x?\d/.test(word);
-
-/** "pine apple" is one word. */
-function joinSplitWords(words: string[], isKnown: IsKnown): string[] {
-  const joined: string[] = [];
-  for (const word of words) {
-    const before = joined.at(-1);
-    const isRest = before && word.length >= SHORTEST_PART && isKnown(before + word);
-    joined.push(isRest ? joined.pop() + word : word);
-  }
-  return joined;
+function isModifier(word: string): boolean {
+  return MODIFIER_WORDS.has(word) || /^x?\d/.test(word);
 }
 
-/** "peanutbutter" is two. */
-function splitJoinedWord(word: string, isKnown: IsKnown): string[] {
-  if (isKnown(word) || isDescribing(word)) return [word];
-  for (let cut = SHORTEST_PART; cut <= word.length - SHORTEST_PART; cut += 1) {
-    const parts = [word.slice(0, cut), word.slice(cut)];
-    if (parts.every(isKnown)) return parts;
+function isIndexed(word: string, index: SearchIndex): boolean {
+  return index.namesByTerm.has(stemWord(word));
+}
+
+/** Turns "pine apple" into "pineapple". */
+function joinCompounds(words: string[], index: SearchIndex): string[] {
+  const joinedWords: string[] = [];
+  for (const word of words) {
+    const previousWord = joinedWords.at(-1);
+    if (previousWord && word.length >= MIN_PART_LENGTH && isIndexed(previousWord + word, index)) {
+      joinedWords[joinedWords.length - 1] = previousWord + word;
+    } else {
+      joinedWords.push(word);
+    }
+  }
+  return joinedWords;
+}
+
+/** Turns "peanutbutter" into "peanut" and "butter". */
+function splitCompound(word: string, index: SearchIndex): string[] {
+  if (isIndexed(word, index) || isModifier(word)) return [word];
+  for (let offset = MIN_PART_LENGTH; offset <= word.length - MIN_PART_LENGTH; offset += 1) {
+    const parts = [word.slice(0, offset), word.slice(offset)];
+    if (parts.every((part) => isIndexed(part, index))) return parts;
   }
   return [word];
 }
 
-function mostLikelyMeans(readings: Readings | undefined, term: string): boolean {
-  return !!readings?.has(term) && readings.get(term) === Math.max(...readings.values());
+function extractWords(normalisedText: string, index: SearchIndex): string[] {
+  let text = normalisedText;
+  for (const [pattern, replacement] of QUERY_REWRITES)
+    text = text.replace(pattern, replacement).trim();
+  // A stop word on its own is kept as a prefix: "on" is the start of "onion".
+  const isSingleWord = /^\S+$/.test(text);
+  const words = isSingleWord ? [text] : splitWords(text).slice(0, MAX_WORD_COUNT);
+  return joinCompounds(words, index).flatMap((word) => splitCompound(word, index));
 }
 
-export function readQuery(text: string, { vocabulary, namesByTerm }: SearchIndex): QueryWord[] {
-  const isKnown: IsKnown = (word) => namesByTerm.has(termOf(word));
-  const plain = REWORDINGS.reduce(
-    (sofar, [phrase, rewording]) => sofar.replace(phrase, rewording),
-    plainText(text.slice(0, CHARACTERS_READ))
-  ).trim();
-  // Alone, "on" is the start of "onion" and "can" of "cantaloupe".
-  const typed = /^\S+$/.test(plain) ? [plain] : wordsOf(plain).slice(0, WORDS_READ);
-  const words = joinSplitWords(typed, isKnown).flatMap((word) => splitJoinedWord(word, isKnown));
-  const namesAFood = !words.every(isDescribing);
+function isClosestTerm(similarities: TermSimilarities | undefined, term: string): boolean {
+  if (!similarities?.has(term)) return false;
+  return similarities.get(term) === Math.max(...similarities.values());
+}
 
-  const read = words.map((word) => {
-    const isOptional = namesAFood && isDescribing(word);
-    const readings = isOptional
-      ? exactReading(word)
-      : looseReadings(word, isKnown(word), vocabulary);
-    return { readings, isOptional };
+export function parseQuery(normalisedText: string, index: SearchIndex): QueryWord[] {
+  const words = extractWords(normalisedText, index);
+  const hasFoodWord = !words.every(isModifier);
+  const parsedWords = words.map((word) => {
+    const isOptional = hasFoodWord && isModifier(word);
+    const similarities = isOptional
+      ? findExactTerm(word)
+      : findSimilarTerms(word, isIndexed(word, index), index.vocabulary);
+    return { similarities, isOptional };
   });
-  return read.map((word, place) => ({
-    ...word,
-    isRequired:
-      REVERSING_TERMS.some((term) => mostLikelyMeans(word.readings, term)) ||
-      mostLikelyMeans(read[place + 1]?.readings, termOf('free')),
-  }));
+  return parsedWords.map((word, wordIndex) => {
+    const isNegation = NEGATING_TERMS.some((term) => isClosestTerm(word.similarities, term));
+    const precedesFree = isClosestTerm(parsedWords[wordIndex + 1]?.similarities, FREE_TERM);
+    return { ...word, isRequired: isNegation || precedesFree };
+  });
 }

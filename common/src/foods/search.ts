@@ -1,35 +1,69 @@
 import { findMatches, type Match } from './match';
-import { buildIndex, type SearchIndex } from './searchIndex';
-import { SURENESS } from './spelling';
+import { getFoodOrDish, listSearchResults } from './results';
+import { addToIndex, createSearchIndex, type SearchIndex } from './searchIndex';
+import { SIMILARITY } from './spelling';
 import type { Food, FoodTable, SearchResult } from './types';
 
 export interface FoodSearch {
-  /** Best first. Of the foods that match well, those in `recentIds` lead, in that order. */
+  /** Returns results best first. Close matches whose id is in `recentIds` rank above the rest. */
   search(query: string, recentIds?: string[]): SearchResult[];
-  /** The food that a label names beyond doubt: no typo, no guess and no word left over. */
+  /** Returns the food that `label` names exactly: no typo, no prefix and no unmatched food word. */
   identify(label: string): Food | undefined;
+  /** Builds the index ahead of the first search, yielding after each food or dish. */
+  prepareIndex(): Generator<void, void, void>;
 }
 
-function recentFirst(matches: Match[], recentIds: string[]): Match[] {
-  const goodEnough = Math.min(SURENESS.begun, matches[0]?.sureness || Infinity);
-  const recency = ({ name: { result }, sureness }: Match): number =>
-    result.kind === 'food' && sureness >= goodEnough ? recentIds.indexOf(result.food.id) : -1;
-  const recent = matches.filter((match) => recency(match) >= 0);
-  return [...recent.sort((a, b) => b.sureness - a.sureness || recency(a) - recency(b)), ...matches];
+/** True when `match` covers the query as well as `bestMatch`, as "peanut butter" does for "butter". */
+function isCloseMatch(match: Match, bestMatch: Match): boolean {
+  return (
+    match.minSimilarity >= Math.min(bestMatch.minSimilarity, SIMILARITY.prefix) &&
+    match.matchedWordCount >= bestMatch.matchedWordCount &&
+    (!match.name.isAlias || match.isWholeName)
+  );
 }
 
-/** Costs nothing until it is first used. */
+function findRecentMatches(matches: Match[], recentIds: Set<string>): Match[] {
+  const [bestMatch] = matches;
+  if (!bestMatch) return [];
+  return matches.filter(
+    (match) => recentIds.has(getFoodOrDish(match.name.result).id) && isCloseMatch(match, bestMatch)
+  );
+}
+
+/** The index is built lazily, by `prepareIndex` or by the first search. */
 export function createFoodSearch(table: FoodTable): FoodSearch {
-  let index: SearchIndex | undefined;
-  const matchesOf = (text: string): Match[] => findMatches(text, (index ??= buildIndex(table)));
+  const index = createSearchIndex();
+  const results = listSearchResults(table);
+  let indexedCount = 0;
+
+  function indexNextResult(): void {
+    const result = results[indexedCount];
+    if (result) addToIndex(index, result, indexedCount);
+    indexedCount += 1;
+  }
+
+  function getCompleteIndex(): SearchIndex {
+    while (indexedCount < results.length) indexNextResult();
+    return index;
+  }
+
   return {
-    search: (query, recentIds = []) => [
-      ...new Set(recentFirst(matchesOf(query), recentIds).map((match) => match.name.result)),
-    ],
+    search(query, recentIds = []) {
+      const matches = findMatches(query, getCompleteIndex());
+      const rankedMatches = [...findRecentMatches(matches, new Set(recentIds)), ...matches];
+      return [...new Set(rankedMatches.map((match) => match.name.result))];
+    },
     identify(label) {
-      const [best] = matchesOf(label);
-      if (best?.sureness !== SURENESS.exact || best.nameShare < 1) return undefined;
-      return best.name.result.kind === 'food' ? best.name.result.food : undefined;
+      const [bestMatch] = findMatches(label, getCompleteIndex());
+      if (bestMatch?.minSimilarity !== SIMILARITY.exact || !bestMatch.isWholeName) return undefined;
+      const { result } = bestMatch.name;
+      return result.kind === 'food' ? result.food : undefined;
+    },
+    *prepareIndex() {
+      while (indexedCount < results.length) {
+        indexNextResult();
+        yield;
+      }
     },
   };
 }

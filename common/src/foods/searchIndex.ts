@@ -1,16 +1,19 @@
 import { SYNONYMS } from './lexicon';
-import type { FoodTable, SearchResult } from './types';
-import { plainText, termOf, wordsOf } from './words';
+import { getFoodOrDish } from './results';
+import type { SearchResult } from './types';
+import { normaliseText, splitWords, stemWord } from './words';
 
+/** One name or alias of a food or dish. */
 export interface IndexedName {
   result: SearchResult;
+  normalisedText: string;
   terms: string[];
   isAlias: boolean;
-  /** Its food's place in the table, which lists the more usual of two like foods first. */
-  place: number;
+  /** Breaks ties, because the table lists the more common of two similar foods first. */
+  tableIndex: number;
 }
 
-/** Every word that some name is spelt with, and its term. */
+/** Maps every word of every indexed name to its term. */
 export type Vocabulary = Map<string, string>;
 
 export interface SearchIndex {
@@ -18,32 +21,26 @@ export interface SearchIndex {
   namesByTerm: Map<string, IndexedName[]>;
 }
 
-export function resultsOf({ foods, dishes }: FoodTable): SearchResult[] {
-  return [
-    ...foods.map((food) => ({ kind: 'food' as const, food })),
-    ...dishes.map((dish) => ({ kind: 'dish' as const, dish })),
-  ];
+/** Adds `word` to the vocabulary and returns its term. */
+function addWord({ vocabulary, namesByTerm }: SearchIndex, word: string): string {
+  const term = vocabulary.get(word) ?? stemWord(word);
+  vocabulary.set(word, term);
+  if (!namesByTerm.has(term)) namesByTerm.set(term, []);
+  return term;
 }
 
-export function buildIndex(table: FoodTable): SearchIndex {
-  const vocabulary: Vocabulary = new Map();
-  const namesByTerm = new Map<string, IndexedName[]>();
+export function createSearchIndex(): SearchIndex {
+  const index: SearchIndex = { vocabulary: new Map(), namesByTerm: new Map() };
+  for (const word of SYNONYMS.keys()) addWord(index, word);
+  return index;
+}
 
-  function learn(word: string): string {
-    const term = vocabulary.get(word) ?? termOf(word);
-    vocabulary.set(word, term);
-    if (!namesByTerm.has(term)) namesByTerm.set(term, []);
-    return term;
+export function addToIndex(index: SearchIndex, result: SearchResult, tableIndex: number): void {
+  const { name, aliases } = getFoodOrDish(result);
+  for (const text of [name, ...aliases]) {
+    const normalisedText = normaliseText(text);
+    const terms = splitWords(normalisedText).map((word) => addWord(index, word));
+    const indexedName = { result, normalisedText, terms, isAlias: text !== name, tableIndex };
+    for (const term of terms) index.namesByTerm.get(term)?.push(indexedName);
   }
-
-  for (const word of SYNONYMS.keys()) learn(word);
-  resultsOf(table).forEach((result, place) => {
-    const { name, aliases } = result.kind === 'food' ? result.food : result.dish;
-    for (const text of [name, ...aliases]) {
-      const terms = wordsOf(plainText(text)).map(learn);
-      const indexed = { result, terms, isAlias: text !== name, place };
-      for (const term of terms) namesByTerm.get(term)?.push(indexed);
-    }
-  });
-  return { vocabulary, namesByTerm };
 }

@@ -1,43 +1,63 @@
 import { distance } from 'fastest-levenshtein';
 
 import type { Vocabulary } from './searchIndex';
-import { termOf } from './words';
+import { stemWord } from './words';
 
-/** The terms that a typed word may stand for, each with how sure that is, up to 1. */
-export type Readings = Map<string, number>;
+/** Maps each term that a query word may mean to a similarity above 0 and up to 1. */
+export type TermSimilarities = Map<string, number>;
 
-export const SURENESS = { exact: 1, begun: 0.8, oneSlip: 0.7, twoSlips: 0.55, begunWithSlip: 0.5 };
+export const SIMILARITY = { exact: 1, prefix: 0.8, oneEdit: 0.7, twoEdits: 0.45, fuzzyPrefix: 0.4 };
 
-const LETTERS_FOR_ONE_SLIP = 4;
-const LETTERS_FOR_TWO_SLIPS = 6;
+const MIN_LENGTH_FOR_ONE_EDIT = 4;
+const MIN_LENGTH_FOR_TWO_EDITS = 6;
 
-const sortedLetters = (word: string): string => [...word].sort().join('');
-
-function surenessOfTypo(typed: string, known: string): number {
-  const startsAlike = typed[0] === known[0];
-  const isForgiving = startsAlike && typed.length >= LETTERS_FOR_TWO_SLIPS;
-  const lengthGap = Math.abs(typed.length - known.length);
-  const slips = lengthGap > (startsAlike ? 2 : 1) ? Infinity : distance(typed, known);
-  const isSwap = slips === 2 && sortedLetters(typed) === sortedLetters(known);
-  if ((slips === 1 || isSwap) && startsAlike) return SURENESS.oneSlip;
-  if (slips === 1 || isSwap || (slips === 2 && isForgiving)) return SURENESS.twoSlips;
-  const isBegun = isForgiving && distance(typed, known.slice(0, typed.length)) === 1;
-  return isBegun ? SURENESS.begunWithSlip : 0;
+function sortLetters(word: string): string {
+  return [...word].sort().join('');
 }
 
-export function exactReading(word: string): Readings {
-  return new Map([[termOf(word), SURENESS.exact]]);
+/** Returns the Levenshtein distance, counting two transposed letters as one edit. */
+function countEdits(queryWord: string, indexedWord: string): number {
+  if (Math.abs(queryWord.length - indexedWord.length) > 2) return Infinity;
+  const editCount = distance(queryWord, indexedWord);
+  const isTransposition = editCount === 2 && sortLetters(queryWord) === sortLetters(indexedWord);
+  return isTransposition ? 1 : editCount;
 }
 
-/** A word that the table knows is never taken for a typo: "beet" is not "beef". */
-export function looseReadings(word: string, isKnown: boolean, vocabulary: Vocabulary): Readings {
-  const readings: Readings = isKnown ? exactReading(word) : new Map();
-  const mayBeTypo = !isKnown && word.length >= LETTERS_FOR_ONE_SLIP;
-  vocabulary.forEach((term, known) => {
-    let sureness = 0;
-    if (known.startsWith(word)) sureness = SURENESS.begun;
-    else if (mayBeTypo) sureness = surenessOfTypo(word, known);
-    if (sureness > 0) readings.set(term, Math.max(sureness, readings.get(term) ?? 0));
+/** True when one edit of the first letter turns `queryWord` into `indexedWord`. */
+function differsInFirstLetter(queryWord: string, indexedWord: string): boolean {
+  return indexedWord.endsWith(queryWord.slice(2)) && countEdits(queryWord, indexedWord) === 1;
+}
+
+function calculateTypoSimilarity(queryWord: string, indexedWord: string): number {
+  // First letters are rarely mistyped, so that edit counts double.
+  if (queryWord[0] !== indexedWord[0]) {
+    return differsInFirstLetter(queryWord, indexedWord) ? SIMILARITY.twoEdits : 0;
+  }
+  const editCount = countEdits(queryWord, indexedWord);
+  if (editCount === 1) return SIMILARITY.oneEdit;
+  if (queryWord.length < MIN_LENGTH_FOR_TWO_EDITS) return 0;
+  if (editCount === 2) return SIMILARITY.twoEdits;
+  const prefix = indexedWord.slice(0, queryWord.length);
+  return distance(queryWord, prefix) === 1 ? SIMILARITY.fuzzyPrefix : 0;
+}
+
+export function findExactTerm(word: string): TermSimilarities {
+  return new Map([[stemWord(word), SIMILARITY.exact]]);
+}
+
+/** When `isIndexed` is true, `word` is never treated as a typo: "beet" does not match "beef". */
+export function findSimilarTerms(
+  word: string,
+  isIndexed: boolean,
+  vocabulary: Vocabulary
+): TermSimilarities {
+  const similarities: TermSimilarities = isIndexed ? findExactTerm(word) : new Map();
+  const allowsTypo = !isIndexed && word.length >= MIN_LENGTH_FOR_ONE_EDIT;
+  vocabulary.forEach((term, indexedWord) => {
+    let similarity = 0;
+    if (indexedWord.startsWith(word)) similarity = SIMILARITY.prefix;
+    else if (allowsTypo) similarity = calculateTypoSimilarity(word, indexedWord);
+    if (similarity > 0) similarities.set(term, Math.max(similarity, similarities.get(term) ?? 0));
   });
-  return readings;
+  return similarities;
 }

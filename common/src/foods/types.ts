@@ -40,9 +40,11 @@ export interface Food {
   /** The ids of low-FODMAP foods that can take its place. */
   swaps: string[];
   note?: string;
+  /** True when no FODMAP data exists, which makes the level unknown. */
+  isUntested?: boolean;
   isAlcohol: boolean;
   alcoholNote?: string;
-  /** A drink's usual strength, in per cent of alcohol by volume. */
+  /** Typical alcohol by volume, in per cent. */
   abv?: number;
   /** Only on a user's own food, which has this level at any size. */
   ownLevel?: FodmapLevel;

@@ -1,7 +1,7 @@
-import { LINKING_WORDS, SYNONYMS } from './lexicon';
+import { STOP_WORDS, SYNONYMS } from './lexicon';
 
-/** Lower case with no accents, and single spaces in place of punctuation. */
-export function plainText(text: string): string {
+/** Lower-cases `text`, strips accents and apostrophes, and replaces other punctuation with a space. */
+export function normaliseText(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
@@ -10,11 +10,12 @@ export function plainText(text: string): string {
     .trim();
 }
 
-export function wordsOf(plain: string): string[] {
-  return plain.split(' ').filter((word) => word !== '' && !LINKING_WORDS.has(word));
+export function splitWords(normalisedText: string): string[] {
+  return normalisedText.split(' ').filter((word) => word !== '' && !STOP_WORDS.has(word));
 }
 
-/** What a word shares with its plural and its synonyms: "berry" and "berries" give "berri". */
-export function termOf(word: string): string {
-  return (SYNONYMS.get(word) ?? word).replace(/(..)(es|e|s)$/, '$1').replace(/(..)y$/, '$1i');
+/** Returns the index term that `word` shares with its plural and synonyms: "berries" gives "berri". */
+export function stemWord(word: string): string {
+  const canonicalWord = SYNONYMS.get(word) ?? word;
+  return canonicalWord.replace(/(..)(es|e|s)$/, '$1').replace(/(..)y$/, '$1i');
 }

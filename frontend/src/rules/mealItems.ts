@@ -1,6 +1,6 @@
 import type { MealItem } from '@/types/entries';
 import type { FodmapLevel } from '@tumwell/common/fodmap';
-import { levelOf } from '@tumwell/common/foods/level';
+import { getFoodLevel } from '@tumwell/common/foods/level';
 import type { Dish, FindFood, Food } from '@tumwell/common/foods/types';
 
 const WORST_FIRST: FodmapLevel[] = ['high', 'moderate', 'unknown', 'low'];
@@ -16,7 +16,7 @@ export function itemOf(food: Food, grams: number = food.serving.grams): MealItem
     label: food.name,
     grams,
     fodmapGroups: food.groups,
-    level: levelOf(food, grams),
+    level: getFoodLevel(food, grams),
   };
 }
 
@@ -29,7 +29,7 @@ export function rateItems(items: MealItem[], findFood: FindFood): MealItem[] {
   return items.map((item) => {
     const food = item.ingredientId && findFood(item.ingredientId);
     if (!food) return item;
-    const level = levelOf(food, totals.get(ingredientKey(item)) ?? item.grams);
+    const level = getFoodLevel(food, totals.get(ingredientKey(item)) ?? item.grams);
     return { ...item, fodmapGroups: food.groups, level };
   });
 }

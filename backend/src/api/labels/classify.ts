@@ -1,5 +1,5 @@
 import { FODMAP_GROUPS } from '@tumwell/common/fodmap';
-import { foodNamed } from '@tumwell/common/foods/table';
+import { findFoodByName } from '@tumwell/common/foods/table';
 import type { Product } from '@tumwell/common/wire';
 
 import type { Label } from '../ports';
@@ -8,7 +8,7 @@ export type Classification = Pick<Product, 'known' | 'groups' | 'ingredients'>;
 
 export function classifyLabel(label: Label, productName = ''): Classification {
   const ingredients = (label.ingredients ?? []).map(({ text, percent }) => {
-    const food = foodNamed(text.replace(/ powder$/, ''));
+    const food = findFoodByName(text.replace(/ powder$/, ''));
     const lactoseFree = /lactose.free/i.test(productName);
     const groups = (food?.groups ?? []).filter((group) => !lactoseFree || group !== 'lactose');
     const gluten = !!food?.tags.includes('gluten');

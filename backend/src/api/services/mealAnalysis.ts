@@ -1,6 +1,6 @@
 import { FODMAP_GROUPS } from '@tumwell/common/fodmap';
-import { levelOf } from '@tumwell/common/foods/level';
-import { foodNamed } from '@tumwell/common/foods/table';
+import { getFoodLevel } from '@tumwell/common/foods/level';
+import { findFoodByName } from '@tumwell/common/foods/table';
 import type { MealAnalysis } from '@tumwell/common/wire';
 
 import { ApiError } from '../errors';
@@ -20,9 +20,9 @@ function parseReply(reply: string): MealReply {
 
 /** The model's word on FODMAPs is taken only for a food that our table lacks. */
 function rated(seen: MealReply['items'][number]): Item {
-  const food = foodNamed(seen.label);
+  const food = findFoodByName(seen.label);
   if (food) {
-    const level = levelOf(food, seen.grams);
+    const level = getFoodLevel(food, seen.grams);
     return { ...seen, ingredientId: food.id, label: food.name, fodmapGroups: food.groups, level };
   }
   return { ...seen, fodmapGroups: FODMAP_GROUPS.filter((one) => seen.fodmapGroups.includes(one)) };

@@ -1,5 +1,5 @@
 import type { MealItem } from '@/types/entries';
-import { foodNamed, FOODS } from '@tumwell/common/foods/table';
+import { findFoodByName, FOODS } from '@tumwell/common/foods/table';
 import type { Food } from '@tumwell/common/foods/types';
 
 import { rateItems } from '../mealItems';
@@ -19,7 +19,7 @@ export function createItemResolver(ownFoods: Food[]): ItemResolver {
 
   function foodIdOf({ ingredientId, label, level }: FileItem): string {
     if (ingredientId && (level || known.has(ingredientId))) return ingredientId;
-    const food = foodNamed(label) ?? ownFood(label);
+    const food = findFoodByName(label) ?? ownFood(label);
     if (!known.has(food.id)) {
       known.set(food.id, food);
       madeFoods.push(food);
