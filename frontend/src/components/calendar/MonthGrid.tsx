@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { IconButton } from '@/components/base/IconButton';
 import { Text } from '@/components/base/Text';
 import { Column, Row } from '@/components/layout/Flex';
+import { useIsNarrow } from '@/components/layout/useIsNarrow';
 import { daysIn, monthOf, shiftDay } from '@/rules/days';
 import { space } from '@/theme';
 import type { DayKey } from '@/types/time';
@@ -28,6 +29,7 @@ export function MonthGrid({
   onMonthChange,
   renderDay,
 }: MonthGridProps): ReactElement {
+  const isNarrow = useIsNarrow();
   const range = monthOf(month);
   const nextMonth = shiftDay(range.to, 1);
   return (
@@ -48,7 +50,7 @@ export function MonthGrid({
           onPress={() => onMonthChange(nextMonth)}
         />
       </Row>
-      <View style={styles.grid}>
+      <View style={[styles.grid, isNarrow && styles.narrowGrid]}>
         {WEEKDAYS.map((weekday) => (
           <Text key={weekday} variant="tiny" color="secondary" centered style={styles.cell}>
             {weekday}
@@ -68,7 +70,8 @@ export function MonthGrid({
 }
 
 const styles = StyleSheet.create({
-  // Reaching into the page's margin keeps seven 44-point targets on a 320-point phone.
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs, marginHorizontal: -space.md },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: space.xs, marginHorizontal: -space.xxs },
+  // The negative margin keeps seven 44-point targets on a 320-point screen.
+  narrowGrid: { marginHorizontal: -space.md },
   cell: { width: '14.28%', alignItems: 'center' },
 });

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/base/Text';
 import { Touchable } from '@/components/base/Touchable';
 import { IconTile } from '@/components/icons/IconTile';
+import { useIsNarrow } from '@/components/layout/useIsNarrow';
 import { ENTRY_LABELS } from '@/config/labels';
 import { space } from '@/theme';
 import { ENTRY_KINDS, type EntryKind } from '@/types/entries';
@@ -15,26 +16,23 @@ interface KindTilesProps {
   onPress(kind: EntryKind): void;
 }
 
-/** The width, in unscaled text, that six labels need to stand in one row. */
-const ONE_ROW_WIDTH = 350;
-
 export function KindTiles({ size = 'small', onPress }: KindTilesProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const inOneRow = size === 'small' && width / fontScale >= ONE_ROW_WIDTH;
+  const isNarrow = useIsNarrow();
+  const isSingleRow = size === 'small' && !isNarrow;
   return (
-    <View style={[styles.tiles, !inOneRow && styles.wrapped]}>
+    <View style={[styles.tiles, !isSingleRow && styles.wrapped]}>
       {ENTRY_KINDS.map((kind) => (
         <Touchable
           key={kind}
           aria-label={`Log ${kind}`}
           onPress={() => onPress(kind)}
-          style={[styles.tile, inOneRow ? styles.sixth : styles.third]}
+          style={[styles.tile, isSingleRow ? styles.sixth : styles.third]}
         >
           <IconTile {...ENTRY_EMBLEMS[kind]} size={size === 'small' ? 48 : 64} />
           <Text
             variant={size === 'small' ? 'tiny' : 'control'}
             centered
-            style={inOneRow && styles.label}
+            style={isSingleRow && styles.label}
           >
             {ENTRY_LABELS[kind]}
           </Text>

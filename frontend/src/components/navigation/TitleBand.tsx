@@ -25,12 +25,14 @@ export function TitleBand({ title, leave = 'back', action }: TitleBandProps): Re
   const { top } = useSafeAreaInsets();
   const navigation = useNavigation();
   const isFocused = useIsFocused();
-  const side = { minWidth: leave === 'cancel' ? CANCEL_WIDTH : TOUCH_TARGET };
+  const isNarrow = useIsNarrow();
+  // Equal side widths centre the title; on a narrow screen the title needs that width instead.
+  const actionWidth = leave === 'cancel' && !isNarrow ? CANCEL_WIDTH : TOUCH_TARGET;
   return (
     <BrandFill style={[styles.band, { paddingTop: top + space.md }]}>
       {isFocused && <StatusBar style="light" />}
       {leave === 'cancel' ? (
-        <Touchable onPress={navigation.goBack} style={[styles.cancel, side]}>
+        <Touchable onPress={navigation.goBack} style={styles.cancel}>
           <Text variant="label" color="onFill" centered>
             Cancel
           </Text>
@@ -48,7 +50,7 @@ export function TitleBand({ title, leave = 'back', action }: TitleBandProps): Re
       >
         {title}
       </Text>
-      <View style={[styles.action, side]}>{action}</View>
+      <View style={[styles.action, { minWidth: actionWidth }]}>{action}</View>
     </BrandFill>
   );
 }
@@ -62,6 +64,7 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingBottom: space.md,
   },
   cancel: {
+    minWidth: CANCEL_WIDTH,
     paddingHorizontal: space.md,
     borderRadius: radius.pill,
     backgroundColor: colors.onFillWell,

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/base/Card';
 import { Meter } from '@/components/base/Meter';
@@ -7,6 +7,7 @@ import { Text } from '@/components/base/Text';
 import { Touchable } from '@/components/base/Touchable';
 import { Icon } from '@/components/icons/Icon';
 import { Column, Row } from '@/components/layout/Flex';
+import { useIsNarrow } from '@/components/layout/useIsNarrow';
 import { SCORE_PART_LABELS } from '@/config/labels';
 import { PENALTY_CAPS, scoreDay, wholeParts } from '@/rules/score';
 import { space, useTheme } from '@/theme';
@@ -25,8 +26,6 @@ interface ScoreHeroProps {
   onTrends(): void;
 }
 
-const NARROW_PHONE = 360;
-
 export function ScoreHero({
   day,
   unit,
@@ -35,12 +34,12 @@ export function ScoreHero({
   onTrends,
 }: ScoreHeroProps): ReactElement {
   const { colors } = useTheme();
-  const isNarrow = useWindowDimensions().width < NARROW_PHONE;
-  const scored = scoreDay(day);
-  const lost = scored && wholeParts(scored);
+  const isNarrow = useIsNarrow();
+  const dailyScore = scoreDay(day);
+  const penalties = dailyScore && wholeParts(dailyScore);
   const caption = isToday ? 'so far today' : 'of 100';
   return (
-    <Card variant="hero" style={styles.hero}>
+    <Card variant="hero" style={[styles.hero, isNarrow && styles.narrow]}>
       <Row spread>
         <Text role="heading" variant="strong" color="onFill">
           Wellness score
@@ -55,9 +54,9 @@ export function ScoreHero({
       <Touchable onPress={onExplain} accessibilityHint="Explains the score">
         <Row gap={isNarrow ? 'md' : 'lg'}>
           <ScoreRing
-            score={scored?.score ?? null}
-            caption={scored ? caption : 'no entries'}
-            size={isNarrow ? 116 : 132}
+            score={dailyScore?.score ?? null}
+            caption={dailyScore ? caption : 'no entries'}
+            size={isNarrow ? 112 : 132}
           />
           <Column grow gap="sm">
             {SCORE_PARTS.map((part) => (
@@ -65,8 +64,8 @@ export function ScoreHero({
                 key={part}
                 tone="onFill"
                 label={part === 'hydration' ? describeWater(day, unit) : SCORE_PART_LABELS[part]}
-                value={lost ? formatPointsLost(lost[part]) : undefined}
-                share={lost ? 1 - lost[part] / PENALTY_CAPS[part] : 0}
+                value={penalties ? formatPointsLost(penalties[part]) : undefined}
+                share={penalties ? 1 - penalties[part] / PENALTY_CAPS[part] : 0}
               />
             ))}
           </Column>
@@ -78,5 +77,6 @@ export function ScoreHero({
 
 const styles = StyleSheet.create({
   hero: { gap: 0, paddingTop: space.xs },
+  narrow: { paddingHorizontal: space.md },
   link: { flexDirection: 'row', alignItems: 'center', gap: space.xxs },
 });

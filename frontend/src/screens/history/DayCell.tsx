@@ -16,32 +16,34 @@ interface DayCellProps {
   onPress(): void;
 }
 
+/** Above this scale, a score of 100 overflows one seventh of a 320-point screen. */
+const MAX_FONT_SCALE = 1.2;
+
 export function DayCell({ day, today, score, onPress }: DayCellProps): ReactElement {
   const styles = useStyles();
   const { tones } = useTheme();
   const tone = score === undefined ? undefined : bandOf(score).tone;
-  const isToday = day === today;
-  // After a flight west, entries can stand on a day that the phone has not reached again yet.
-  const isAhead = day > today && !tone;
+  // After a westward time zone change, `day` can be later than `today` and still have a score.
+  const isDisabled = day > today && score === undefined;
   return (
     <Touchable
       aria-label={`${formatDay(day, 'long')}, ${tone ? `score ${score}` : 'nothing logged'}`}
-      disabled={isAhead}
+      disabled={isDisabled}
       onPress={onPress}
       style={styles.cell}
     >
-      <Text variant={isToday ? 'tag' : 'tiny'} color={isToday ? 'accent' : 'secondary'}>
-        {isToday ? 'Today' : formatDay(day, 'number')}
-      </Text>
       <View
         style={[
-          styles.disc,
+          styles.tile,
           tone ? { backgroundColor: tones[tone].wash } : styles.unlogged,
-          isAhead && styles.ahead,
+          day === today && styles.today,
         ]}
       >
-        <Text variant="label" tone={tone} maxFontSizeMultiplier={1.2}>
-          {score}
+        <Text variant="tiny" color="secondary" tone={tone} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {formatDay(day, 'number')}
+        </Text>
+        <Text variant="strong" color="secondary" tone={tone} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {!isDisabled && (score ?? '—')}
         </Text>
       </View>
     </Touchable>
@@ -49,14 +51,16 @@ export function DayCell({ day, today, score, onPress }: DayCellProps): ReactElem
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  cell: { alignItems: 'center', gap: space.xxs, paddingTop: space.xs },
-  disc: {
-    width: 40,
-    height: 40,
+  cell: { alignSelf: 'stretch', paddingHorizontal: space.xxs },
+  tile: {
+    minHeight: 56,
     alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.pill,
+    gap: space.xxs,
+    paddingVertical: space.xs,
+    borderRadius: radius.control,
+    borderWidth: 2,
+    borderColor: 'transparent',
   },
-  unlogged: { borderWidth: 1, borderStyle: 'dashed', borderColor: colors.outline },
-  ahead: { borderWidth: 0, backgroundColor: colors.sunken },
+  unlogged: { backgroundColor: colors.sunken },
+  today: { borderColor: colors.accent },
 }));

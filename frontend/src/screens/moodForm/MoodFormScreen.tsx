@@ -14,8 +14,8 @@ import type { MoodStress } from '@/types/entries';
 const schema = z.object({ kind: z.literal('mood'), mood: FIELDS.mood, stress: FIELDS.stress });
 
 const SCALES = [
-  { name: 'mood', label: 'Mood', words: MOOD_LABELS },
-  { name: 'stress', label: 'Stress', words: STRESS_LABELS },
+  { name: 'mood', label: 'Mood', levelLabels: MOOD_LABELS },
+  { name: 'stress', label: 'Stress', levelLabels: STRESS_LABELS },
 ] as const;
 
 export function MoodFormScreen({
@@ -29,14 +29,15 @@ export function MoodFormScreen({
 
   return (
     <EntryPage kind="mood" editor={editor}>
-      {SCALES.map(({ name, label, words }) => (
+      {SCALES.map(({ name, label, levelLabels }) => (
         <BoundScalePicker
           key={name}
           control={form.control}
           name={name}
           label={label}
           max={5}
-          ends={[words[0], words[4]]}
+          drawing={name}
+          endLabels={[levelLabels[0], levelLabels[4]]}
         />
       ))}
       <WhenField time={editor.time} />

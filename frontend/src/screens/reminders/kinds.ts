@@ -23,6 +23,6 @@ export const REMINDER_ROWS: Record<
   supplement: {
     emblem: ENTRY_EMBLEMS.supplement,
     title: 'Supplements',
-    subtitle: 'And medicines, at the times that you choose',
+    subtitle: 'At the time you choose for each supplement or medicine',
   },
 };

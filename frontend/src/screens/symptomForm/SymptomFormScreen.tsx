@@ -54,7 +54,7 @@ export function SymptomFormScreen({
         name="severity"
         label="Severity"
         max={10}
-        ends={['Barely there', 'Worst possible']}
+        endLabels={['Barely there', 'Worst possible']}
       />
       <WhenField time={editor.time} />
       <BoundTextField control={control} name="note" label="Note" placeholder="Optional" multiline />

@@ -6,6 +6,7 @@ import { Text } from '@/components/base/Text';
 import { Touchable } from '@/components/base/Touchable';
 import { Icon } from '@/components/icons/Icon';
 import { Row } from '@/components/layout/Flex';
+import { useIsNarrow } from '@/components/layout/useIsNarrow';
 import { useStreak } from '@/hooks/useDiary';
 import { useHour, useToday } from '@/hooks/useToday';
 import { radius, space, useTheme } from '@/theme';
@@ -22,7 +23,10 @@ function greetingAt(hour: number): string {
 
 export function TodayHeader({ onOpenHistory }: TodayHeaderProps): ReactElement {
   const { colors } = useTheme();
-  const [today, hour, streak] = [useToday(), useHour(), useStreak()];
+  const today = useToday();
+  const hour = useHour();
+  const streak = useStreak();
+  const isNarrow = useIsNarrow();
   return (
     <Row spread>
       <Touchable onPress={onOpenHistory} accessibilityHint="Opens the calendar" style={styles.date}>
@@ -30,7 +34,7 @@ export function TodayHeader({ onOpenHistory }: TodayHeaderProps): ReactElement {
           {greetingAt(hour)}
         </Text>
         <Row gap="xs">
-          <Text variant="headline">{formatDay(today, 'long')}</Text>
+          <Text variant="headline">{formatDay(today, isNarrow ? 'weekday' : 'long')}</Text>
           <Icon name="chevron-down" size={18} />
         </Row>
       </Touchable>

@@ -14,12 +14,17 @@ import { readWidgetSnapshot } from '@/services/widget/snapshot';
 import { WidgetLikeness } from './WidgetLikeness';
 
 const STEPS = [
-  { icon: 'hand-left-outline', subtitle: 'Touch and hold an empty part of your home screen' },
+  {
+    icon: 'hand-left-outline',
+    title: 'Touch and hold',
+    subtitle: 'Any empty part of your home screen',
+  },
   {
     icon: 'apps-outline',
+    title: 'Open the widget list',
     subtitle: Platform.OS === 'android' ? 'Tap Widgets' : 'Tap Edit, then Add Widget',
   },
-  { icon: 'search-outline', subtitle: 'Find Tumwell, and place it where you like' },
+  { icon: 'search-outline', title: 'Find Tumwell', subtitle: 'Place it wherever you like' },
 ] as const;
 
 export function WidgetScreen(): ReactElement {
@@ -37,11 +42,11 @@ export function WidgetScreen(): ReactElement {
         follows each entry, and starts afresh each day.
       </Text>
       <Section title="How to add it">
-        {STEPS.map(({ icon, subtitle }, index) => (
+        {STEPS.map(({ icon, title, subtitle }, index) => (
           <ListRow
             key={icon}
             emblem={{ icon, tone: 'blue' }}
-            title={`Step ${index + 1}`}
+            title={`${index + 1}. ${title}`}
             subtitle={subtitle}
           />
         ))}
