@@ -2,9 +2,15 @@ import cors from '@fastify/cors';
 import { setTimeout as wait } from 'node:timers/promises';
 
 import { modelServer } from '@tumwell/backend/adapters/modelServer';
+import { createPostgresCatalogue } from '@tumwell/backend/adapters/postgres/catalogue';
 import { ApiError } from '@tumwell/backend/api/errors';
 import { buildServer } from '@tumwell/backend/core/server';
-import { HTTP_SETTINGS, MODEL_SETTINGS, readSettings } from '@tumwell/backend/core/settings';
+import {
+  DATABASE_SETTINGS,
+  HTTP_SETTINGS,
+  MODEL_SETTINGS,
+  readSettings,
+} from '@tumwell/backend/core/settings';
 import { API_LIMITS } from '@tumwell/common/wire';
 
 import { type DevServerStatus, pathOf, STATUS_PATH } from './contract';
@@ -24,15 +30,20 @@ export async function startDevServer(
 ): Promise<DevServer> {
   const { HOST: host, PORT: port, RATE_LIMIT } = readSettings(HTTP_SETTINGS, env);
   const model = env.MODEL_URL ? modelServer(readSettings(MODEL_SETTINGS, env)) : undefined;
+  const catalogue = env.DATABASE_URL
+    ? createPostgresCatalogue(readSettings(DATABASE_SETTINGS, env).DATABASE_URL)
+    : undefined;
   const status: DevServerStatus = {
     model: model ? `${env.MODEL_NAME}` : 'stand-in',
-    catalogue: 'sample products',
-    samples: Object.values(SAMPLE_PRODUCTS).map(({ code, name }) => ({ code, name })),
+    catalogue: catalogue ? 'PostgreSQL' : 'sample products',
+    samples: catalogue
+      ? []
+      : Object.values(SAMPLE_PRODUCTS).map(({ code, name }) => ({ code, name })),
   };
 
   const app = await buildServer({
     model: model ?? standInModel,
-    catalogue: sampleCatalogue,
+    catalogue: catalogue ?? sampleCatalogue,
     requestsPerMinute: RATE_LIMIT,
   });
   await app.register(cors);

@@ -39,4 +39,5 @@ export interface CatalogueProduct {
 export interface Catalogue {
   /** `code` is in the form that `catalogueCode` gives. */
   find(code: string): Promise<CatalogueProduct | undefined>;
+  close?(): Promise<void>;
 }

@@ -31,6 +31,7 @@ export async function buildServer(options: ServerOptions): Promise<FastifyInstan
   app.addHook('onResponse', async ({ log, method, routeOptions }, { statusCode, elapsedTime }) =>
     log.info({ method, route: routeOptions.url, statusCode, ms: Math.round(elapsedTime) })
   );
+  app.addHook('onClose', async () => catalogue.close?.());
   app.setErrorHandler(sendError);
   app.setNotFoundHandler(() => Promise.reject(new ApiError('notFound')));
   app.removeContentTypeParser('text/plain');

@@ -1,7 +1,7 @@
 import type { Product } from '@tumwell/common/wire';
 
 import { ApiError } from '../errors';
-import { classifyLabel } from '../labels/classify';
+import { classifyLabel } from '../labels/classifyLabel';
 import type { Catalogue } from '../ports';
 import { codesFor } from './barcodes';
 
