@@ -8,6 +8,7 @@ import { BrandFill } from '@/components/base/BrandFill';
 import { IconButton } from '@/components/base/IconButton';
 import { Text } from '@/components/base/Text';
 import { Touchable } from '@/components/base/Touchable';
+import { useIsNarrow } from '@/components/layout/useIsNarrow';
 import { radius, SCREEN_EDGE, space, themedStyles, TOUCH_TARGET } from '@/theme';
 
 export interface TitleBandProps {
