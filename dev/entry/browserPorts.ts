@@ -1,7 +1,7 @@
 import type { Ports } from '@/services/ports';
 import { basicPorts } from '@tumwell/frontend/adapters/basicPorts';
 
-import { devApi } from '../standIns/api';
+import { createDevApi } from '../standIns/api';
 import { localEntitlements } from '../standIns/entitlements';
 import { withStorageFaults } from '../standIns/faultyStorage';
 import { browserFiles } from '../standIns/files';
@@ -22,6 +22,6 @@ export function browserPorts(): Ports {
     files: browserFiles,
     printer: browserPrinter,
     photos: browserPhotos,
-    api: devApi(),
+    api: createDevApi(),
   };
 }

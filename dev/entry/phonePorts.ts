@@ -4,7 +4,7 @@ import type { Ports } from '@/services/ports';
 import type { KeyValueStorage } from '@/services/ports/keyValueStorage';
 import { releasePorts } from '@tumwell/frontend/adapters/releasePorts';
 
-import { devApi } from '../standIns/api';
+import { createDevApi } from '../standIns/api';
 import { localEntitlements } from '../standIns/entitlements';
 import { withStorageFaults } from '../standIns/faultyStorage';
 import { sampleHealthSource } from '../standIns/health';
@@ -28,6 +28,6 @@ export function phonePorts(): Ports {
     ...withStorageFaults(real),
     health: healthStore.get() === 'real' ? real.health : sampleHealthSource,
     entitlements: localEntitlements(secureStorage),
-    api: devApi(),
+    api: createDevApi(),
   };
 }

@@ -1,6 +1,6 @@
 import { BarcodeDetector, prepareZXingModule } from 'barcode-detector/ponyfill';
-import readerAddress from 'zxing-wasm/reader/zxing_reader.wasm';
+import readerUrl from 'zxing-wasm/reader/zxing_reader.wasm';
 
-// Left to itself, expo-camera would fetch its decoder from a CDN.
-prepareZXingModule({ overrides: { locateFile: () => readerAddress } });
+// By default, expo-camera downloads its WebAssembly decoder from a CDN.
+prepareZXingModule({ overrides: { locateFile: () => readerUrl } });
 Object.assign(globalThis, { BarcodeDetector });

@@ -1,39 +1,49 @@
 import './barcodeReader';
 
 import type { Photos } from '@/services/ports/photos';
-import { choosePhoto } from '@tumwell/frontend/adapters/photoPicker';
-import { shrinkPhoto } from '@tumwell/frontend/adapters/photoShrinker';
+import { pickPhoto } from '@tumwell/frontend/adapters/photoPicker';
+import { resizePhoto } from '@tumwell/frontend/adapters/photoResizer';
 
 import { SAMPLE_PLATES } from '../sample/plates';
 import { defineSwitch } from '../switches';
 
-const FOLDER = 'meal-photos';
+const CACHE_NAME = 'meal-photos';
 
-const access = defineSwitch('recentPhotos', 'Recent photos', ['unasked', 'allowed', 'denied']);
+const permission = defineSwitch('recentPhotos', 'Recent photos', ['unasked', 'allowed', 'denied']);
 
-const pathOf = (name: string): string => `/${FOLDER}/${encodeURIComponent(name)}`;
+function getCacheKey(fileName: string): string {
+  return `/${CACHE_NAME}/${encodeURIComponent(fileName)}`;
+}
 
-/** The real picker and resizer, with the browser's cache storage for a folder. */
+/** Uses the real picker and resizer, and replaces the file system with the browser's CacheStorage. */
 export const browserPhotos: Photos = {
-  choose: choosePhoto,
-  recent: async (count) => (access.get() === 'allowed' ? SAMPLE_PLATES.slice(0, count) : null),
-  async allowRecent() {
-    if (access.get() === 'unasked') access.set('allowed');
-    return access.get() === 'allowed';
+  pickPhoto,
+  async listRecentPhotos(limit) {
+    return permission.get() === 'allowed' ? SAMPLE_PLATES.slice(0, limit) : null;
   },
-  async keep(address, name) {
-    const small = await fetch(await shrinkPhoto(address));
-    await (await caches.open(FOLDER)).put(pathOf(name), new Response(await small.blob()));
+  async requestPermission() {
+    if (permission.get() === 'unasked') permission.set('allowed');
+    return permission.get() === 'allowed';
   },
-  async locate(name) {
-    const kept = await caches.match(pathOf(name));
-    return kept ? URL.createObjectURL(await kept.blob()) : null;
+  async saveResizedCopy(sourceUri, fileName) {
+    const resized = await fetch(await resizePhoto(sourceUri));
+    const cache = await caches.open(CACHE_NAME);
+    await cache.put(getCacheKey(fileName), new Response(await resized.blob()));
   },
-  async read(name) {
-    const kept = await caches.match(pathOf(name));
-    if (!kept) throw new Error(`No photo is named ${name}`);
-    return kept.arrayBuffer();
+  async resolveUri(fileName) {
+    const response = await caches.match(getCacheKey(fileName));
+    return response ? URL.createObjectURL(await response.blob()) : null;
   },
-  remove: async (name) => void (await (await caches.open(FOLDER)).delete(pathOf(name))),
-  removeAll: async () => void (await caches.delete(FOLDER)),
+  async readBytes(fileName) {
+    const response = await caches.match(getCacheKey(fileName));
+    if (!response) throw new Error(`Photo not found: fileName=${fileName}`);
+    return response.arrayBuffer();
+  },
+  async deleteFile(fileName) {
+    const cache = await caches.open(CACHE_NAME);
+    await cache.delete(getCacheKey(fileName));
+  },
+  async deleteAllFiles() {
+    await caches.delete(CACHE_NAME);
+  },
 };

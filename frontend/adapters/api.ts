@@ -11,53 +11,57 @@ import {
   reportAnswerSchema,
 } from '@tumwell/common/wire';
 
-function failureOf(error: unknown): ApiFailure {
-  // Anything else is an answer of the wrong shape.
-  if (!axios.isAxiosError(error)) return 'serverFault';
+function classifyError(error: unknown): ApiFailure {
+  // A non-axios error means that the response body failed schema validation.
+  if (!axios.isAxiosError(error)) return 'serverError';
   const status = error.response?.status;
-  if (!status) return 'unreachable';
+  if (!status) return 'networkError';
   if (status === API_ERRORS.modelTimeout) return 'timeout';
   if (status === API_ERRORS.notFound && error.config?.method === 'get') return 'notFound';
-  if (status === API_ERRORS.rateLimited) return 'busy';
-  return status < API_ERRORS.internal ? 'refused' : 'serverFault';
+  if (status === API_ERRORS.rateLimited) return 'rateLimited';
+  return status < API_ERRORS.internal ? 'clientError' : 'serverError';
 }
 
-export function httpApi(
-  address: string | undefined,
+export function createHttpApi(
+  baseUrl: string | undefined,
   timeoutMs: number = API_LIMITS.timeoutMs
 ): Api {
-  const client = axios.create({ baseURL: address });
+  const client = axios.create({ baseURL: baseUrl });
 
-  async function call<Answer>(
-    schema: z.ZodType<Answer>,
-    { signal, ...request }: AxiosRequestConfig & { signal: AbortSignal }
-  ): Promise<Answer> {
-    if (!address) throw new ApiError('notSetUp');
-    // Not axios's timeout: iOS counts only idle time, and Android reports it as a lost connection.
-    const deadline = AbortSignal.timeout(timeoutMs);
+  async function sendRequest<Body>(
+    responseSchema: z.ZodType<Body>,
+    request: AxiosRequestConfig,
+    signal: AbortSignal
+  ): Promise<Body> {
+    if (!baseUrl) throw new ApiError('notConfigured');
+    // axios's `timeout` counts only idle time on iOS, and surfaces as a network error on Android.
+    const timeoutSignal = AbortSignal.timeout(timeoutMs);
     try {
-      const { data } = await client({ ...request, signal: AbortSignal.any([signal, deadline]) });
-      return schema.parse(data);
+      const response = await client({
+        ...request,
+        signal: AbortSignal.any([signal, timeoutSignal]),
+      });
+      return responseSchema.parse(response.data);
     } catch (error) {
-      throw new ApiError(deadline.aborted ? 'timeout' : failureOf(error));
+      throw new ApiError(timeoutSignal.aborted ? 'timeout' : classifyError(error));
     }
   }
 
   return {
-    isSetUp: Boolean(address),
-    // axios passes an ArrayBuffer through untouched, and React Native sends it as the raw body.
-    analyseMeal: (data, signal) =>
-      call(mealAnalysisSchema, {
-        method: 'post',
-        url: 'analyze-meal',
-        headers: { 'Content-Type': 'image/jpeg' },
-        data,
-        signal,
-      }),
-    findProduct: (code, signal) =>
-      call(productSchema, { method: 'get', url: `barcode/${encodeURIComponent(code)}`, signal }),
-    chat: (data, signal) => call(chatAnswerSchema, { method: 'post', url: 'chat', data, signal }),
+    isConfigured: Boolean(baseUrl),
+    analyseMeal(jpeg, signal) {
+      // axios passes an ArrayBuffer through unchanged, and React Native sends it as the raw body.
+      const headers = { 'Content-Type': 'image/jpeg' };
+      const request = { method: 'post', url: 'analyze-meal', headers, data: jpeg };
+      return sendRequest(mealAnalysisSchema, request, signal);
+    },
+    findProduct(code, signal) {
+      const url = `barcode/${encodeURIComponent(code)}`;
+      return sendRequest(productSchema, { method: 'get', url }, signal);
+    },
+    sendChatMessage: (data, signal) =>
+      sendRequest(chatAnswerSchema, { method: 'post', url: 'chat', data }, signal),
     writeReport: (data, signal) =>
-      call(reportAnswerSchema, { method: 'post', url: 'weekly-report', data, signal }),
+      sendRequest(reportAnswerSchema, { method: 'post', url: 'weekly-report', data }, signal),
   };
 }

@@ -8,21 +8,25 @@ import {
 
 import type { PhotoLibrary } from '@/services/ports/photos';
 
-import { choosePhoto } from './photoPicker';
+import { pickPhoto } from './photoPicker';
 
-const READ_PHOTOS: Parameters<typeof getPermissionsAsync> = [false, ['photo']];
+const WRITE_ONLY = false;
 
 export const phoneLibrary: PhotoLibrary = {
-  choose: choosePhoto,
-  async recent(count) {
-    if (!(await getPermissionsAsync(...READ_PHOTOS)).granted) return null;
+  pickPhoto,
+  async listRecentPhotos(limit) {
+    const permission = await getPermissionsAsync(WRITE_ONLY, ['photo']);
+    if (!permission.granted) return null;
     const assets = await new Query()
       .eq(AssetField.MEDIA_TYPE, MediaType.IMAGE)
       .orderBy({ key: AssetField.CREATION_TIME, ascending: false })
-      .limit(count)
+      .limit(limit)
       .exe();
-    // An id is a ph:// or content:// address, which can be drawn without fetching the original.
+    // `asset.id` is a ph:// or content:// URI, which renders without downloading the original.
     return assets.map((asset) => asset.id);
   },
-  allowRecent: async () => (await requestPermissionsAsync(...READ_PHOTOS)).granted,
+  async requestPermission() {
+    const permission = await requestPermissionsAsync(WRITE_ONLY, ['photo']);
+    return permission.granted;
+  },
 };

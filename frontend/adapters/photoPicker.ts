@@ -1,6 +1,6 @@
 import { launchImageLibraryAsync } from 'expo-image-picker';
 
-export async function choosePhoto(): Promise<string | null> {
+export async function pickPhoto(): Promise<string | null> {
   const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images' });
   return assets?.[0]?.uri ?? null;
 }

@@ -3,31 +3,35 @@ import { Directory, File, Paths } from 'expo-file-system';
 import type { Photos } from '@/services/ports/photos';
 
 import { phoneLibrary } from './photoLibrary';
-import { shrinkPhoto } from './photoShrinker';
+import { resizePhoto } from './photoResizer';
 
-const folder = (): Directory => new Directory(Paths.document, 'meal-photos');
+function getPhotoDirectory(): Directory {
+  return new Directory(Paths.document, 'meal-photos');
+}
 
-/** A restored meal may name any path, and only this folder is ever looked in. */
-const fileNamed = (name: string): File => new File(folder(), Paths.basename(name));
+/** A restored meal's `fileName` may contain a path, so only its base name is used. */
+function getPhotoFile(fileName: string): File {
+  return new File(getPhotoDirectory(), Paths.basename(fileName));
+}
 
-function discard(item: File | Directory): void {
-  if (item.exists) item.delete();
+function deleteIfExists(target: File | Directory): void {
+  if (target.exists) target.delete();
 }
 
 export const phonePhotos: Photos = {
   ...phoneLibrary,
-  async keep(address, name) {
-    const small = new File(await shrinkPhoto(address));
-    folder().create({ idempotent: true });
-    await small.move(fileNamed(name));
-    // The camera and the picker leave a full-size copy in the cache.
-    if (address.startsWith(Paths.cache.uri)) discard(new File(address));
+  async saveResizedCopy(sourceUri, fileName) {
+    const resizedFile = new File(await resizePhoto(sourceUri));
+    getPhotoDirectory().create({ idempotent: true });
+    await resizedFile.move(getPhotoFile(fileName));
+    // The camera and the picker write a full-size copy, with EXIF data, to the cache directory.
+    if (sourceUri.startsWith(Paths.cache.uri)) deleteIfExists(new File(sourceUri));
   },
-  async locate(name) {
-    const file = fileNamed(name);
+  async resolveUri(fileName) {
+    const file = getPhotoFile(fileName);
     return file.exists ? file.uri : null;
   },
-  read: async (name) => fileNamed(name).arrayBuffer(),
-  remove: async (name) => discard(fileNamed(name)),
-  removeAll: async () => discard(folder()),
+  readBytes: async (fileName) => getPhotoFile(fileName).arrayBuffer(),
+  deleteFile: async (fileName) => deleteIfExists(getPhotoFile(fileName)),
+  deleteAllFiles: async () => deleteIfExists(getPhotoDirectory()),
 };

@@ -1,6 +1,6 @@
 import type { Ports } from '@/services/ports';
 
-import { httpApi } from './api';
+import { createHttpApi } from './api';
 import { basicPorts } from './basicPorts';
 import { noBilling } from './entitlements';
 import { phoneFiles } from './files';
@@ -20,6 +20,6 @@ export function releasePorts(): Ports {
     files: phoneFiles,
     printer: phonePrinter,
     photos: phonePhotos,
-    api: httpApi(process.env.EXPO_PUBLIC_API_URL),
+    api: createHttpApi(process.env.EXPO_PUBLIC_API_URL),
   };
 }

@@ -2,14 +2,14 @@ import { randomUUID } from 'node:crypto';
 
 import type { Ports } from '@/services/ports';
 
-import { fakeApi } from './fakes/api';
+import { createFakeApi } from './fakes/api';
 import { fakeClock } from './fakes/clock';
 import { fakeEntitlements } from './fakes/entitlements';
 import { fakeFiles } from './fakes/files';
 import { fakeHealth } from './fakes/health';
-import { fakeNetwork } from './fakes/network';
+import { createFakeNetwork } from './fakes/network';
 import { fakeNotifications } from './fakes/notifications';
-import { fakePhotos } from './fakes/photos';
+import { createFakePhotos } from './fakes/photos';
 import { fakePrinter } from './fakes/printer';
 import { memorySql } from './fakes/sql';
 import { fakeStorage } from './fakes/storage';
@@ -29,9 +29,9 @@ export function testPorts<Given extends Partial<Ports>>(given = {} as Given) {
     widget: fakeWidget(),
     files: fakeFiles(),
     printer: fakePrinter(),
-    photos: fakePhotos(),
-    network: fakeNetwork(),
-    api: fakeApi(),
+    photos: createFakePhotos(),
+    network: createFakeNetwork(),
+    api: createFakeApi(),
     ...given,
   };
 }

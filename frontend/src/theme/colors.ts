@@ -20,6 +20,8 @@ export interface Palette {
   onFill: string;
   onFillTrack: string;
   onFillWell: string;
+  /** Background of `onFill` controls that are drawn over a photo or the camera preview. */
+  imageOverlay: string;
   flame: string;
   scrim: string;
   snack: string;
@@ -33,6 +35,7 @@ const fills = {
   onFill: '#FFFFFF',
   onFillTrack: 'rgba(255, 255, 255, 0.22)',
   onFillWell: 'rgba(0, 0, 0, 0.18)',
+  imageOverlay: 'rgba(0, 0, 0, 0.6)',
   flame: '#FCD34D',
   snackAction: '#93C5FD',
 };

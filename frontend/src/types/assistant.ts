@@ -1,4 +1,12 @@
+import type { FoodTag } from '@tumwell/common/foods/types';
+
+import type { MealItem } from './entries';
 import type { DayKey, Moment } from './time';
+
+/** An item from a photo analysis or a product label. It may have no `ingredientId` yet. */
+export interface DetectedItem extends MealItem {
+  tags?: FoodTag[];
+}
 
 /** Reasons to advise seeing a clinician, most urgent first. */
 export const CONCERNS = [
@@ -18,13 +26,13 @@ export interface ChatMessage {
   role: (typeof CHAT_ROLES)[number];
   text: string;
   at: Moment;
-  /** Found by code when a question is asked, so its advice does not depend on the server. */
+  /** Computed on the device when a question is stored, so the advice never depends on the API. */
   concerns?: Concern[];
 }
 
 export interface WeeklyReport {
   id: string;
-  /** The first and last of its seven logged days, which need not be in a row. */
+  /** The first and last of the report's 7 logged days, which need not be consecutive. */
   weekStart: DayKey;
   weekEnd: DayKey;
   body: string;

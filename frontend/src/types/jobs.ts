@@ -3,37 +3,38 @@ import type { MealAnalysis, Product } from '@tumwell/common/wire';
 import type { DayRange, Moment } from './time';
 
 export const JOB_FAILURES = [
-  'unreachable',
+  'networkError',
   'timeout',
-  'busy',
-  'serverFault',
-  'refused',
+  'rateLimited',
+  'serverError',
+  'clientError',
   'notFound',
-  'notSetUp',
-  'phoneFault',
+  'notConfigured',
+  'storageError',
 ] as const;
 export type JobFailure = (typeof JOB_FAILURES)[number];
 
-export type JobStatus =
-  'working' | 'ready' | 'offline' | 'needsPremium' | 'needsConsent' | JobFailure;
+/** A status in which a job is neither being sent nor showing its result. */
+export type BlockedStatus = 'offline' | 'needsPremium' | 'needsConsent' | JobFailure;
+export type JobStatus = 'pending' | 'completed' | BlockedStatus;
 
-/** A photo's or product's result waits in its job for the user. The others go to the database. */
+/** Chat replies and report bodies are written to the database, so their `result` is a marker. */
 export type JobRequest =
   | { kind: 'photo'; photoUri: string; result?: MealAnalysis }
   | { kind: 'barcode'; code: string; result?: Product }
-  | { kind: 'chat'; questionId: string }
-  | { kind: 'weeklyReport'; week: DayRange };
+  | { kind: 'chat'; questionId: string; result?: 'stored' }
+  | { kind: 'weeklyReport'; week: DayRange; result?: 'stored' };
 
 export type JobKind = JobRequest['kind'];
 
-/** Something that was asked of the server. */
+/** A queued API request. It stays in the queue until the user has viewed its `result`. */
 export type Job = JobRequest & {
   id: string;
-  at: Moment;
-  failedTries: number;
+  createdAt: Moment;
+  failureCount: number;
   failure?: JobFailure;
-  /** The user has taken it off Today. */
-  setAside?: boolean;
+  /** True when the job is hidden from the Today screen. */
+  isDismissed?: boolean;
 };
 
 export type JobOf<Kind extends JobKind> = Extract<Job, { kind: Kind }>;

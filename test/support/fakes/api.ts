@@ -15,13 +15,13 @@ export const PRODUCT: Product = {
   ingredients: [{ label: 'Rice', known: true, groups: [], gluten: false }],
 };
 
-/** A server that answers at once. Each route is a Jest mock. */
-export function fakeApi() {
+/** Each method is a Jest mock that resolves immediately. */
+export function createFakeApi() {
   const api: Api = {
-    isSetUp: true,
+    isConfigured: true,
     analyseMeal: jest.fn(async () => ANALYSIS),
     findProduct: jest.fn(async () => PRODUCT),
-    chat: jest.fn(async () => ({ reply: 'A reply.' })),
+    sendChatMessage: jest.fn(async () => ({ reply: 'A reply.' })),
     writeReport: jest.fn(async () => ({ body: 'A report.' })),
   };
   return jest.mocked(api);

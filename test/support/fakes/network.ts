@@ -1,4 +1,4 @@
-export function fakeNetwork(online = true) {
+export function createFakeNetwork(online = true) {
   const listeners: ((online: boolean) => void)[] = [];
   return {
     isOnline: async () => online,

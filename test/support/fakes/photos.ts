@@ -1,20 +1,20 @@
 import type { Photos } from '@/services/ports/photos';
 
-/** A kept photo's bytes are the address that it came from. */
-export function fakePhotos() {
-  const kept = new Map<string, string>();
+/** `files` maps each file name to its source URI, which also serves as the file's content. */
+export function createFakePhotos() {
+  const files = new Map<string, string>();
   const photos: Photos = {
-    choose: async () => null,
-    recent: async () => null,
-    allowRecent: async () => false,
-    keep: async (address, name) => void kept.set(name, address),
-    locate: async (name) => kept.get(name) ?? null,
-    async read(name) {
-      if (!kept.has(name)) throw new Error(`No photo is named ${name}`);
-      return new TextEncoder().encode(kept.get(name)).buffer;
+    pickPhoto: async () => 'file:///library/lunch.jpg',
+    listRecentPhotos: async () => null,
+    requestPermission: async () => false,
+    saveResizedCopy: async (sourceUri, fileName) => void files.set(fileName, sourceUri),
+    resolveUri: async (fileName) => files.get(fileName) ?? null,
+    async readBytes(fileName) {
+      if (!files.has(fileName)) throw new Error(`Photo not found: fileName=${fileName}`);
+      return new TextEncoder().encode(files.get(fileName)).buffer;
     },
-    remove: async (name) => void kept.delete(name),
-    removeAll: async () => kept.clear(),
+    deleteFile: async (fileName) => void files.delete(fileName),
+    deleteAllFiles: async () => files.clear(),
   };
-  return { ...photos, kept };
+  return { ...photos, files };
 }

@@ -1,6 +1,7 @@
 import type { Sql } from '@/services/ports/sql';
 import type { ChatMessage } from '@/types/assistant';
 
+import { selectBody } from './selectBody';
 import { selectJson } from './selectJson';
 
 const NO_LIMIT = -1;
@@ -9,11 +10,15 @@ const NO_LIMIT = -1;
 export function selectChatMessages(sql: Sql, limit: number = NO_LIMIT): Promise<ChatMessage[]> {
   return selectJson(
     sql,
-    `SELECT json_group_array(json(body) ORDER BY epoch_ms, place) AS json
-     FROM (SELECT body, epoch_ms, rowid AS place FROM chat_messages
+    `SELECT json_group_array(json(body) ORDER BY epoch_ms, row_id) AS json
+     FROM (SELECT body, epoch_ms, rowid AS row_id FROM chat_messages
            ORDER BY epoch_ms DESC, rowid DESC LIMIT ?)`,
     [limit]
   );
+}
+
+export function selectChatMessage(sql: Sql, id: string): Promise<ChatMessage | null> {
+  return selectBody(sql, 'SELECT body FROM chat_messages WHERE id = ?', [id]);
 }
 
 /** Adds the messages that are not stored yet. */

@@ -1,6 +1,8 @@
 import type { Sql } from '@/services/ports/sql';
 import type { WeeklyReport } from '@/types/assistant';
+import type { DayKey } from '@/types/time';
 
+import { selectBody } from './selectBody';
 import { selectJson } from './selectJson';
 
 const NO_LIMIT = -1;
@@ -13,6 +15,10 @@ export function selectWeeklyReports(sql: Sql, limit: number = NO_LIMIT): Promise
      FROM (SELECT body FROM weekly_reports ORDER BY week_start DESC LIMIT ?)`,
     [limit]
   );
+}
+
+export function selectWeeklyReport(sql: Sql, weekStart: DayKey): Promise<WeeklyReport | null> {
+  return selectBody(sql, 'SELECT body FROM weekly_reports WHERE week_start = ?', [weekStart]);
 }
 
 /** Adds the reports whose week has none yet. */

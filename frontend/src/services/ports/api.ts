@@ -8,20 +8,20 @@ import type {
   ReportRequest,
 } from '@tumwell/common/wire';
 
-export type ApiFailure = Exclude<JobFailure, 'phoneFault'>;
+export type ApiFailure = Exclude<JobFailure, 'storageError'>;
 
 export class ApiError extends Error {
   constructor(readonly failure: ApiFailure) {
-    super(`The server call failed: ${failure}`);
+    super(`API request failed: failure=${failure}`);
   }
 }
 
-/** Tumwell's server. Each call is made once, and rejects with an `ApiError`. */
+/** The backend client. Each method sends one request, with no retry, and rejects with `ApiError`. */
 export interface Api {
-  /** False in a build that was given no server address. */
-  isSetUp: boolean;
+  /** False when the app was built without a base URL. */
+  isConfigured: boolean;
   analyseMeal(jpeg: ArrayBuffer, signal: AbortSignal): Promise<MealAnalysis>;
   findProduct(code: string, signal: AbortSignal): Promise<Product>;
-  chat(request: ChatRequest, signal: AbortSignal): Promise<ChatAnswer>;
+  sendChatMessage(request: ChatRequest, signal: AbortSignal): Promise<ChatAnswer>;
   writeReport(request: ReportRequest, signal: AbortSignal): Promise<ReportAnswer>;
 }

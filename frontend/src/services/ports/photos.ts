@@ -1,22 +1,20 @@
-/** The phone's photo library. It gives addresses that can be drawn or kept. */
+/** The device's photo library. The URIs it returns can be rendered or passed to `saveResizedCopy`. */
 export interface PhotoLibrary {
-  /** Opens the system's picker, which needs no permission. Null when it is cancelled. */
-  choose(): Promise<string | null>;
-  /** Newest first. Null until the user has allowed it. */
-  recent(count: number): Promise<string[] | null>;
-  /** Asks for permission, and resolves to whether it was given. */
-  allowRecent(): Promise<boolean>;
+  /** Opens the system picker, which needs no permission. Returns null when the user cancels. */
+  pickPhoto(): Promise<string | null>;
+  /** Returns up to `limit` URIs, newest first, or null without library permission. */
+  listRecentPhotos(limit: number): Promise<string[] | null>;
+  /** Returns whether library permission was granted. */
+  requestPermission(): Promise<boolean>;
 }
 
-/**
- * Meal photos are known by file name, never by path: iOS moves the app's folder on each update.
- */
+/** Meal photos are keyed by `fileName`, because iOS changes the app's directory on each update. */
 export interface Photos extends PhotoLibrary {
-  /** Stores a small JPEG of the picture, with none of its metadata. */
-  keep(address: string, name: string): Promise<void>;
-  /** Where to draw the photo from, or null when this phone does not have it. */
-  locate(name: string): Promise<string | null>;
-  read(name: string): Promise<ArrayBuffer>;
-  remove(name: string): Promise<void>;
-  removeAll(): Promise<void>;
+  /** Stores the image at `sourceUri` as a resized JPEG without EXIF metadata. */
+  saveResizedCopy(sourceUri: string, fileName: string): Promise<void>;
+  /** Returns a URI that can be rendered, or null when the file does not exist. */
+  resolveUri(fileName: string): Promise<string | null>;
+  readBytes(fileName: string): Promise<ArrayBuffer>;
+  deleteFile(fileName: string): Promise<void>;
+  deleteAllFiles(): Promise<void>;
 }
