@@ -7,15 +7,20 @@ import { inBackground } from '@/utils/background';
 
 import type { Core } from './core';
 
-export type BillingStep = 'startTrial' | 'purchase' | 'restore';
+export type BillingAction = 'startTrial' | 'purchase' | 'restore';
 
 export interface PremiumState extends Entitlement {
   isOnSale: boolean;
-  /** Resolves to whether the user has premium afterwards, and rejects when billing fails. */
-  request(step: BillingStep): Promise<boolean>;
+  /** Resolves to true if `action` granted or extended premium. Rejects when billing fails. */
+  runBillingAction(action: BillingAction): Promise<boolean>;
 }
 
 export type PremiumStore = StoreApi<PremiumState>;
+
+function isUpgrade(before: Entitlement, after: Entitlement): boolean {
+  if (!after.premium) return false;
+  return !before.premium || after.premiumExpires !== before.premiumExpires;
+}
 
 export async function openPremiumStore({ ports, lifecycle }: Core): Promise<PremiumStore> {
   const { entitlements } = ports;
@@ -23,26 +28,28 @@ export async function openPremiumStore({ ports, lifecycle }: Core): Promise<Prem
     premium: false,
     premiumExpires: null,
     isOnSale: entitlements.isOnSale,
-    async request(step) {
-      await entitlements[step]();
-      await refresh();
-      return get().premium;
+    async runBillingAction(action) {
+      const before = get();
+      await entitlements[action]();
+      await refreshEntitlement();
+      return isUpgrade(before, get());
     },
   }));
 
-  // One at a time, or a slow answer from before a purchase could land after it.
-  const queue = new Mutex();
-  const refresh = (): Promise<void> =>
-    queue.runExclusive(async () => {
-      const current = await entitlements.current();
-      const next = { ...store.getState(), ...current, isOnSale: entitlements.isOnSale };
-      if (!shallow(next, store.getState())) store.setState(next);
+  // Serialised, so that a slow `current()` from before a purchase cannot overwrite a newer result.
+  const mutex = new Mutex();
+  function refreshEntitlement(): Promise<void> {
+    return mutex.runExclusive(async () => {
+      const entitlement = await entitlements.current();
+      const nextState = { ...store.getState(), ...entitlement, isOnSale: entitlements.isOnSale };
+      if (!shallow(nextState, store.getState())) store.setState(nextState);
     });
+  }
 
-  lifecycle.foreground.on(refresh);
-  lifecycle.tick.on(refresh);
-  entitlements.onChange(() => inBackground(refresh()));
-  // The diary is free, so it opens even when billing cannot answer. The next tick asks again.
-  await refresh().catch(() => undefined);
+  lifecycle.foreground.on(refreshEntitlement);
+  lifecycle.tick.on(refreshEntitlement);
+  entitlements.onChange(() => inBackground(refreshEntitlement()));
+  // The free features must open even if `current()` rejects. The next tick retries.
+  await refreshEntitlement().catch(() => undefined);
   return store;
 }

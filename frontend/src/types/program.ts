@@ -12,6 +12,8 @@ export interface ProgramDay {
   day: DayKey;
   /** It has a meal, and a symptom or a "no symptoms" tap. */
   logged: boolean;
+  /** The wellness score, on a logged day. */
+  score?: number;
 }
 
 export interface Program extends ProgramRecord {

@@ -1,16 +1,12 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Card } from '@/components/base/Card';
+import { HeroCard } from '@/components/base/HeroCard';
 import { Meter } from '@/components/base/Meter';
-import { Text } from '@/components/base/Text';
 import { Touchable } from '@/components/base/Touchable';
-import { Icon } from '@/components/icons/Icon';
 import { Column, Row } from '@/components/layout/Flex';
 import { useIsNarrow } from '@/components/layout/useIsNarrow';
 import { SCORE_PART_LABELS } from '@/config/labels';
 import { PENALTY_CAPS, scoreDay, wholeParts } from '@/rules/score';
-import { space, useTheme } from '@/theme';
 import { type DiaryDay, SCORE_PARTS } from '@/types/diary';
 import type { VolumeUnit } from '@/types/settings';
 import { describeWater } from '@/utils/describeDay';
@@ -33,24 +29,16 @@ export function ScoreHero({
   onExplain,
   onTrends,
 }: ScoreHeroProps): ReactElement {
-  const { colors } = useTheme();
   const isNarrow = useIsNarrow();
   const dailyScore = scoreDay(day);
   const penalties = dailyScore && wholeParts(dailyScore);
   const caption = isToday ? 'so far today' : 'of 100';
   return (
-    <Card variant="hero" style={[styles.hero, isNarrow && styles.narrow]}>
-      <Row spread>
-        <Text role="heading" variant="strong" color="onFill">
-          Wellness score
-        </Text>
-        <Touchable onPress={onTrends} style={styles.link}>
-          <Text variant="control" color="onFill">
-            Trends
-          </Text>
-          <Icon name="chevron-forward" size={15} color={colors.onFill} />
-        </Touchable>
-      </Row>
+    <HeroCard
+      titleVariant="strong"
+      title="Wellness score"
+      action={{ label: 'Trends', onPress: onTrends }}
+    >
       <Touchable onPress={onExplain} accessibilityHint="Explains the score">
         <Row gap={isNarrow ? 'md' : 'lg'}>
           <ScoreRing
@@ -71,12 +59,6 @@ export function ScoreHero({
           </Column>
         </Row>
       </Touchable>
-    </Card>
+    </HeroCard>
   );
 }
-
-const styles = StyleSheet.create({
-  hero: { gap: 0, paddingTop: space.xs },
-  narrow: { paddingHorizontal: space.md },
-  link: { flexDirection: 'row', alignItems: 'center', gap: space.xxs },
-});

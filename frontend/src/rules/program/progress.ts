@@ -1,42 +1,62 @@
 import { shiftDay } from '@/rules/days';
+import type { DailyScore } from '@/types/diary';
 import type { Program, ProgramDay, ProgramRecord } from '@/types/program';
 import type { DayKey, DayRange } from '@/types/time';
 
 export const PROGRAM_DAYS = 42;
 export const LAPSE_DAYS = 3;
 
-/** Every day that the program could count. */
-export function programSpan({ startDate, resumeDates }: ProgramRecord): DayRange {
-  return { from: startDate, to: shiftDay(resumeDates.at(-1) ?? startDate, PROGRAM_DAYS - 1) };
+/** The range that contains every day the program can count. */
+export function getProgramRange({ startDate, resumeDates }: ProgramRecord): DayRange {
+  const lastStartDate = resumeDates.at(-1) ?? startDate;
+  return { from: startDate, to: shiftDay(lastStartDate, PROGRAM_DAYS - 1) };
 }
 
-/** Today can still be filled in, so it is never a missed day. */
+/** False for `today`, which can still be logged. */
 export function isMissed({ day, logged }: ProgramDay, today: DayKey): boolean {
   return !logged && day < today;
 }
 
-export function programOf(record: ProgramRecord, completeDays: DayKey[], today: DayKey): Program {
+function buildProgramDay(day: DayKey, scores: DailyScore[]): ProgramDay {
+  const dailyScore = scores.find((candidate) => candidate.day === day);
+  if (!dailyScore?.complete) return { day, logged: false };
+  return { day, logged: true, score: dailyScore.score };
+}
+
+function buildProgram(record: ProgramRecord, state: Program['state'], days: ProgramDay[]): Program {
+  const daysLogged = days.filter(({ logged }) => logged).length;
+  return { ...record, state, days, daysLogged };
+}
+
+/** Counts days from `record.startDate` to `today`, skipping each lapse up to its resume date. */
+export function evaluateProgram(
+  record: ProgramRecord,
+  scores: DailyScore[],
+  today: DayKey
+): Program {
   const days: ProgramDay[] = [];
-  const as = (state: Program['state']): Program => {
-    return { ...record, state, days, daysLogged: days.filter(({ logged }) => logged).length };
-  };
-
   let day = record.startDate;
-  let missedInARow = 0;
-  // The first day always counts, even once a flight west has put today before it.
-  do {
-    const counted = { day, logged: completeDays.includes(day) };
-    days.push(counted);
-    if (days.length === PROGRAM_DAYS && (counted.logged || day < today)) return as('completed');
+  let consecutiveMissCount = 0;
 
-    missedInARow = isMissed(counted, today) ? missedInARow + 1 : 0;
+  // Day 1 always counts: a time zone change can put `today` before `startDate`.
+  do {
+    const programDay = buildProgramDay(day, scores);
+    days.push(programDay);
+
+    const isDayFinished = programDay.logged || day < today;
+    if (days.length === PROGRAM_DAYS && isDayFinished) {
+      return buildProgram(record, 'completed', days);
+    }
+
+    consecutiveMissCount = isMissed(programDay, today) ? consecutiveMissCount + 1 : 0;
     day = shiftDay(day, 1);
-    if (missedInARow === LAPSE_DAYS) {
-      const resumeDate = record.resumeDates.find((date) => date > counted.day);
-      if (!resumeDate) return as('lapsed');
+    if (consecutiveMissCount === LAPSE_DAYS) {
+      const resumeDate = record.resumeDates.find((date) => date > programDay.day);
+      if (!resumeDate) return buildProgram(record, 'lapsed', days);
       day = resumeDate;
-      missedInARow = 0;
+      consecutiveMissCount = 0;
     }
   } while (day <= today);
-  return as('active');
+
+  return buildProgram(record, 'active', days);
 }

@@ -1,56 +1,77 @@
 import { dayOf, rangeEnding, shiftDay } from '@/rules/days';
-import type { Challenge, ChallengeRecord } from '@/types/program';
+import { byTime } from '@/rules/moments';
+import type { Challenge, ChallengeDay, ChallengeRecord } from '@/types/program';
+import type { DayRange } from '@/types/time';
 
 import { challengeDaysOf, type Evidence, lastPortion } from './challengeDays';
 import { averageSeverityOf, type Verdict, verdictOf } from './verdict';
 
 export const WASHOUT_DAYS = 3;
 
-interface Standing {
+interface ChallengeContext {
   isLatest: boolean;
-  /** Its ingredient has gluten, and the user has coeliac disease. */
+  /** The ingredient contains gluten and the user has coeliac disease. */
   isBarred: boolean;
 }
 
-function stopperOf(
+function getStopReason(
   record: ChallengeRecord,
   { result }: Verdict,
-  { isLatest, isBarred }: Standing
+  { isLatest, isBarred }: ChallengeContext
 ): Challenge['stoppedBy'] {
   if (record.abandoned) return 'user';
   if (isBarred && result !== 'not_tolerated') return 'coeliac';
-  // Taking back an old result must not make two challenges active.
-  return result || isLatest ? undefined : 'laterChallenge';
+  // An older challenge that loses its result must not become a second active one.
+  if (!result && !isLatest) return 'laterChallenge';
+  return undefined;
 }
 
-function challengeOf(record: ChallengeRecord, evidence: Evidence, standing: Standing): Challenge {
-  const { dayStartHour, today } = evidence;
+/**
+ * The `WASHOUT_DAYS` after the last portion or the severe symptom, whichever is later.
+ * Returns undefined when no portion was eaten, or when `today` is past the range.
+ */
+function getPendingWashout(
+  days: ChallengeDay[],
+  { endedBy }: Verdict,
+  { dayStartHour, today }: Evidence
+): DayRange | undefined {
+  const entries = [endedBy, lastPortion(days)].filter((entry) => entry !== undefined);
+  const lastEntry = entries.sort(byTime).at(-1);
+  if (!lastEntry) return undefined;
+  const endDay = shiftDay(dayOf(lastEntry.at, dayStartHour), WASHOUT_DAYS);
+  return today <= endDay ? rangeEnding(endDay, WASHOUT_DAYS) : undefined;
+}
+
+function evaluateChallenge(
+  record: ChallengeRecord,
+  evidence: Evidence,
+  context: ChallengeContext
+): Challenge {
   const days = challengeDaysOf(record, evidence);
-  const startDate = days[0]?.eaten?.day ?? dayOf(record.startedAt, dayStartHour);
-  const facts = { ...record, startDate, days, averageSeverity: averageSeverityOf(days) };
+  const startDate = days[0]?.eaten?.day ?? dayOf(record.startedAt, evidence.dayStartHour);
+  const base = { ...record, startDate, days, averageSeverity: averageSeverityOf(days) };
 
   const verdict = verdictOf(days);
-  const stoppedBy = stopperOf(record, verdict, standing);
-  const lastEvent = verdict.endedBy ?? lastPortion(days);
-  if (!stoppedBy && !verdict.result) return { ...facts, state: lastEvent ? 'active' : 'planned' };
+  const stoppedBy = getStopReason(record, verdict, context);
+  if (!stoppedBy && !verdict.result) {
+    return { ...base, state: lastPortion(days) ? 'active' : 'planned' };
+  }
 
-  const lastRestDay = lastEvent && shiftDay(dayOf(lastEvent.at, dayStartHour), WASHOUT_DAYS);
-  const isResting = lastRestDay && today <= lastRestDay && standing.isLatest;
-  const washout = isResting ? rangeEnding(lastRestDay, WASHOUT_DAYS) : undefined;
-  if (stoppedBy) return { ...facts, state: 'abandoned', stoppedBy, washout };
+  const washout = context.isLatest ? getPendingWashout(days, verdict, evidence) : undefined;
+  if (stoppedBy) return { ...base, state: 'abandoned', stoppedBy, washout };
 
-  const toleratedGrams = standing.isBarred ? undefined : verdict.toleratedGrams;
-  return { ...facts, ...verdict, toleratedGrams, state: washout ? 'washout' : 'done', washout };
+  const toleratedGrams = context.isBarred ? undefined : verdict.toleratedGrams;
+  return { ...base, ...verdict, toleratedGrams, state: washout ? 'washout' : 'done', washout };
 }
 
-/** `records` are oldest first, and end with the latest one. */
-export function challengesOf(
+/** `records` are oldest first, and must end with the latest stored record. */
+export function evaluateChallenges(
   records: ChallengeRecord[],
   evidence: Evidence,
   barredIds: string[]
 ): Challenge[] {
   return records.map((record) =>
-    challengeOf(record, evidence, {
+    evaluateChallenge(record, evidence, {
       isLatest: record === records.at(-1),
       isBarred: barredIds.includes(record.ingredientId),
     })
@@ -61,7 +82,7 @@ export function isRunning({ state }: Challenge): boolean {
   return state === 'planned' || state === 'active';
 }
 
-/** Running or in its washout, so that no other may begin. */
+/** True while `challenge` is running or in its washout, which blocks a new challenge. */
 export function isCurrent(challenge: Challenge): boolean {
   return isRunning(challenge) || challenge.washout !== undefined;
 }

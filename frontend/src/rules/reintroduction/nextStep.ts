@@ -1,54 +1,77 @@
-import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
 
 import { dayOf, dayStartWallMs, shiftDay } from '@/rules/days';
-import { wallMs } from '@/rules/moments';
-import type { ChallengeDay, EatenPortion } from '@/types/program';
+import type { Challenge, ChallengeDay, EatenPortion } from '@/types/program';
 import type { Moment } from '@/types/time';
 
+import { isRunning } from './challenge';
 import { lastPortion, mayReactAt } from './challengeDays';
 
-/** Keeps a portion at 23:30 from being followed by the next one at midnight. */
-const LEAST_HOURS_APART = 12;
+/** Prevents a portion at 23:30 from making the next one due at midnight. */
+const MIN_PORTION_INTERVAL_HOURS = 12;
 
-export type ChallengeStep = { day: ChallengeDay } & (
-  | { kind: 'eat'; /** When it was due, if that day has gone by. */ missedAt?: Moment }
-  | { kind: 'wait'; until: Moment }
-  | {
-      kind: 'checkIn';
-      eaten: EatenPortion;
-      /** A symptom felt now would not count. */ isLate: boolean;
-    }
-);
-
-/** On a later diary day, and on the hour. */
-function dueAfter(portionAt: Moment, now: Moment, dayStartHour: number): Moment {
-  const offsetMs = wallMs(now) - now.epochMs;
-  const nextDay = dayStartWallMs(shiftDay(dayOf(portionAt, dayStartHour), 1), dayStartHour);
-  const hour = Math.ceil((portionAt.epochMs + offsetMs) / millisecondsInHour) + LEAST_HOURS_APART;
-  return { ...now, epochMs: Math.max(nextDay, hour * millisecondsInHour) - offsetMs };
+export interface EatStep {
+  kind: 'eat';
+  day: ChallengeDay;
+  /** 24 h after the previous portion. Set only when that is on a past diary day. */
+  missedAt?: Moment;
 }
 
-/** The first thing that these days still lack. */
-export function nextStep(
-  days: ChallengeDay[],
+export interface WaitStep {
+  kind: 'wait';
+  day: ChallengeDay;
+  dueAt: Moment;
+}
+
+export interface CheckInStep {
+  kind: 'checkIn';
+  day: ChallengeDay;
+  portion: EatenPortion;
+  /** True when a symptom logged at `now` would not count for `portion`. */
+  isLate: boolean;
+}
+
+/** The start of the next diary day, or the first whole hour after the minimum interval if later. */
+function calculateDueTime(previousAt: Moment, now: Moment, dayStartHour: number): Moment {
+  const offsetMs = now.offsetMinutes * millisecondsInMinute;
+  const nextDay = shiftDay(dayOf(previousAt, dayStartHour), 1);
+  const previousWallHour = Math.ceil((previousAt.epochMs + offsetMs) / millisecondsInHour);
+  const dueWallMs = Math.max(
+    dayStartWallMs(nextDay, dayStartHour),
+    (previousWallHour + MIN_PORTION_INTERVAL_HOURS) * millisecondsInHour
+  );
+  return { ...now, epochMs: dueWallMs - offsetMs };
+}
+
+/** A challenge superseded by a later one still accepts check-ins, but no more portions. */
+function isAwaitingInput(challenge: Challenge): boolean {
+  if (isRunning(challenge)) return true;
+  return challenge.stoppedBy === 'laterChallenge' && challenge.days.every((day) => day.eaten);
+}
+
+/** The step for the first day without a check-in. Returns undefined once `challenge` has ended. */
+export function getNextStep(
+  challenge: Challenge,
   now: Moment,
   dayStartHour: number
-): ChallengeStep | undefined {
+): EatStep | WaitStep | CheckInStep | undefined {
+  const { days } = challenge;
   const day = days.find(({ checkedIn }) => !checkedIn);
-  if (!day) return undefined;
+  if (!day || !isAwaitingInput(challenge)) return undefined;
 
-  const { eaten } = day;
-  if (eaten) {
-    const isLate = eaten.meal !== lastPortion(days) || !mayReactAt(eaten.meal, now);
-    return { kind: 'checkIn', day, eaten, isLate };
+  const portion = day.eaten;
+  if (portion) {
+    const isLate = portion.meal !== lastPortion(days) || !mayReactAt(portion.meal, now);
+    return { kind: 'checkIn', day, portion, isLate };
   }
 
-  const before = lastPortion(days.slice(0, day.number))?.at;
-  if (!before) return { kind: 'eat', day };
-  const until = dueAfter(before, now, dayStartHour);
-  if (now.epochMs < until.epochMs) return { kind: 'wait', day, until };
+  const previousAt = lastPortion(days.slice(0, day.number))?.at;
+  if (!previousAt) return { kind: 'eat', day };
 
-  const dayLater = { ...before, epochMs: before.epochMs + millisecondsInDay };
-  const wasMissed = dayOf(dayLater, dayStartHour) < dayOf(now, dayStartHour);
-  return { kind: 'eat', day, missedAt: wasMissed ? dayLater : undefined };
+  const dueAt = calculateDueTime(previousAt, now, dayStartHour);
+  if (now.epochMs < dueAt.epochMs) return { kind: 'wait', day, dueAt };
+
+  const expectedAt = { ...previousAt, epochMs: previousAt.epochMs + millisecondsInDay };
+  const isMissed = dayOf(expectedAt, dayStartHour) < dayOf(now, dayStartHour);
+  return { kind: 'eat', day, missedAt: isMissed ? expectedAt : undefined };
 }

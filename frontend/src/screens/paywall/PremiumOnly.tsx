@@ -12,7 +12,7 @@ import { radius } from '@/theme';
 import type { PremiumFeature } from '@/types/premium';
 
 import { FEATURE_PITCHES } from './features';
-import { DATA_IS_KEPT, describePlan, offerLabel } from './wording';
+import { DATA_IS_KEPT, describePlan, getOfferLabel } from './planText';
 
 interface PremiumOnlyProps {
   feature: PremiumFeature;
@@ -46,7 +46,7 @@ export function PremiumOnly({ feature, preview, children }: PremiumOnlyProps): R
             : promise}
         </Text>
         <Button
-          label={offerLabel(subscription)}
+          label={getOfferLabel(subscription)}
           onPress={() => stack.navigate('Paywall', { feature })}
         />
       </Card>

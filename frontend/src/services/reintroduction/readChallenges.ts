@@ -1,6 +1,6 @@
 import { dayOf } from '@/rules/days';
 import { ofKind } from '@/rules/diaryDays';
-import { challengesOf } from '@/rules/reintroduction/challenge';
+import { evaluateChallenges } from '@/rules/reintroduction/challenge';
 import { isBarred } from '@/rules/reintroduction/portions';
 import { selectAroundMeals, selectChallenges } from '@/services/database/challengeRepository';
 import type { Database } from '@/services/database/database';
@@ -38,7 +38,7 @@ export async function judgeChallenges(
   };
   const foods = [...FOODS, ...(await selectOwnFoods(sql))];
   const barredIds = foods.filter((food) => isBarred(food, conditions)).map((food) => food.id);
-  return challengesOf(records, evidence, barredIds);
+  return evaluateChallenges(records, evidence, barredIds);
 }
 
 export function readChallenges(sources: ChallengeSources, latest?: number): Promise<Challenge[]> {

@@ -13,8 +13,8 @@ export function describePlan({ premium, endsAt }: Subscription): string {
   return premium ? `Premium until ${day}` : `Premium ended on ${day}`;
 }
 
-/** The words of a control that leads to the paywall. */
-export function offerLabel({ plan, isOnSale }: Subscription): string {
+/** The label of a button that opens the paywall. */
+export function getOfferLabel({ plan, isOnSale }: Subscription): string {
   if (!isOnSale) return 'About Premium';
   return plan === 'free' ? `Try free for ${TRIAL_DAYS} days` : 'Renew Premium';
 }

@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+
+import { ListRow } from '@/components/base/ListRow';
+import { Pill } from '@/components/base/Pill';
+import { CautionPills } from '@/components/food/CautionPills';
+import type { Emblem } from '@/components/icons/IconTile';
+import { Row } from '@/components/layout/Flex';
+import { useItemCautions } from '@/hooks/useFoods';
+import { latestResultOf } from '@/rules/reintroduction/status';
+import type { Challenge } from '@/types/program';
+import { RESULT_LABELS } from '@/utils/describeChallenge';
+
+import { describeGroups } from './challengeText';
+import { RESULT_EMBLEMS } from './emblems';
+import { type Ingredient, useChallengeFood } from './useChallengeFood';
+
+export interface IngredientListProps {
+  challenges: Challenge[];
+  onSelect(ingredientId: string): void;
+}
+
+interface IngredientRowProps extends Ingredient, IngredientListProps {
+  emblem?: Emblem;
+  /** Defaults to the food's FODMAP groups. */
+  subtitle?: string;
+}
+
+export function IngredientRow({
+  ingredientId,
+  label,
+  challenges,
+  emblem,
+  subtitle,
+  onSelect,
+}: IngredientRowProps): ReactElement {
+  const food = useChallengeFood({ ingredientId, label });
+  const getCautions = useItemCautions();
+  const cautions = getCautions({ ingredientId });
+  const result = latestResultOf(ingredientId, challenges);
+  return (
+    <ListRow
+      emblem={emblem}
+      title={food.name}
+      subtitle={subtitle ?? describeGroups(food)}
+      onPress={() => onSelect(ingredientId)}
+    >
+      {(result || cautions.length > 0) && (
+        <Row wrap gap="xs">
+          {result && <Pill label={RESULT_LABELS[result]} tone={RESULT_EMBLEMS[result].tone} />}
+          <CautionPills tags={cautions} />
+        </Row>
+      )}
+    </ListRow>
+  );
+}
