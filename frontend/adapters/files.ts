@@ -4,35 +4,46 @@ import { shareAsync } from 'expo-sharing';
 
 import type { FileName, Files } from '@/services/ports/files';
 
-/** Folders in the cache. expo-print and expo-document-picker chose the names of theirs. */
-const FOLDERS = { shared: 'Shared', printed: 'Print', picked: 'DocumentPicker' };
+/** The `printed` and `picked` names are fixed by expo-print and expo-document-picker. */
+const CACHE_DIRECTORIES = { shared: 'Shared', printed: 'Print', picked: 'DocumentPicker' };
 
-function removeFolder(name: string): void {
-  const folder = new Directory(Paths.cache, name);
-  if (folder.exists) folder.delete();
+/** Android offers the apps that accept the type. */
+const MIME_TYPES: Record<string, string> = {
+  '.json': 'application/json',
+  '.csv': 'text/csv',
+  '.pdf': 'application/pdf',
+};
+
+function deleteCacheDirectory(name: string): void {
+  const directory = new Directory(Paths.cache, name);
+  if (directory.exists) directory.delete();
 }
 
-/** The file stays after the sheet closes, since the app that receives it may read it later. */
-async function share(name: FileName, fill: (file: File) => Promise<void>): Promise<void> {
-  const file = new File(Paths.cache, FOLDERS.shared, name);
+/** Keeps the file after the share sheet closes, because the receiving app may read it later. */
+async function createAndShareFile(
+  name: FileName,
+  writeContent: (file: File) => Promise<void>
+): Promise<void> {
+  const file = new File(Paths.cache, CACHE_DIRECTORIES.shared, name);
   file.create({ intermediates: true, overwrite: true });
-  await fill(file);
-  await shareAsync(file.uri, { mimeType: file.type });
+  await writeContent(file);
+  await shareAsync(file.uri, { mimeType: MIME_TYPES[file.extension] });
 }
 
 export const phoneFiles: Files = {
-  shareText: (name, pieces) =>
-    share(name, async (file) => {
-      for await (const piece of pieces) file.write(piece, { append: true });
+  shareText: (name, chunks) =>
+    createAndShareFile(name, async (file) => {
+      for await (const chunk of chunks) file.write(chunk, { append: true });
     }),
-  shareFile: (name, uri) => share(name, (file) => new File(uri).move(file, { overwrite: true })),
+  shareFile: (name, uri) =>
+    createAndShareFile(name, (file) => new File(uri).move(file, { overwrite: true })),
   async pick() {
-    removeFolder(FOLDERS.picked);
+    deleteCacheDirectory(CACHE_DIRECTORIES.picked);
     // Any type may be chosen, because mail and chat apps often mislabel a JSON file.
     const [asset] = (await getDocumentAsync()).assets ?? [];
     if (!asset) return null;
     const copy = new File(asset.uri);
     return { name: asset.name, size: copy.size, bytes: () => copy.bytes() };
   },
-  clear: async () => Object.values(FOLDERS).forEach(removeFolder),
+  clear: async () => Object.values(CACHE_DIRECTORIES).forEach(deleteCacheDirectory),
 };
