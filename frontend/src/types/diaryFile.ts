@@ -42,7 +42,7 @@ export interface DiaryExport extends StoredDiary {
   scores: DailyScore[];
   challenges: Challenge[];
   programs: Program[];
-  /** Null without premium. */
+  /** Null when the user has never had premium. */
   analysis: TriggerAnalysis | null;
 }
 

@@ -8,7 +8,7 @@ import { momentSchema } from '../isoTime';
 import { looseEnum } from './spelling';
 
 const id = z.union([z.string(), z.number().transform(String)], 'It must be text.');
-const name = FIELDS.name.min(1);
+
 const flag = z.boolean().default(false);
 const entry = z.object({ id, at: momentSchema });
 
@@ -18,7 +18,8 @@ function withKind<const Kind extends EntryKind>(kind: Kind) {
 
 const itemSchema = z.object({
   ingredientId: id.optional(),
-  label: name,
+  unlisted: z.boolean().optional(),
+  label: z.string().refine((label) => label.trim() !== '', 'It must name a food.'),
   grams: FIELDS.grams,
   fodmapGroups: z.array(looseEnum(FODMAP_GROUPS)).optional(),
   level: looseEnum(FODMAP_LEVELS).optional(),
@@ -54,7 +55,11 @@ export const OTHER_ENTRY_SCHEMAS: Record<Exclude<EntryKind, 'meal'>, z.ZodType<E
     .transform(withKind('stool')),
   water: entry.extend({ ml: FIELDS.waterMl }).transform(withKind('water')),
   supplement: entry
-    .extend({ name, dose: FIELDS.name.default(''), reminderTime: FIELDS.clockTime.optional() })
+    .extend({
+      name: FIELDS.name.min(1),
+      dose: FIELDS.name.default(''),
+      reminderTime: FIELDS.clockTime.optional(),
+    })
     .transform(withKind('supplement')),
   mood: entry.extend({ mood: FIELDS.mood, stress: FIELDS.stress }).transform(withKind('mood')),
 };

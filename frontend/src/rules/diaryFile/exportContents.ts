@@ -1,4 +1,5 @@
 import type { DiaryExport } from '@/types/diaryFile';
+import type { Meal } from '@/types/entries';
 import type { Settings } from '@/types/settings';
 import type { Moment } from '@/types/time';
 
@@ -8,31 +9,37 @@ import { statusOf } from '../reintroduction/status';
 import { streakOf } from '../streak';
 import type { ListName } from './format';
 
-/** What both formats hold. */
+/** The input of both the JSON and the CSV writer. */
 export interface ExportContents {
   exportedAt: Moment;
   settings: Pick<Settings, 'dayStartHour'> & Record<string, unknown>;
   lists: Record<ListName, (object | string)[]>;
 }
 
-/** The list names an entry's kind, and a photo's address means nothing off the phone. */
+/** `kind` is implied by the list name, and `photoUri` is only valid on this device. */
 export const UNEXPORTED_FIELDS = ['kind', 'photoUri'];
 
 export function isMoment(value: unknown): value is Moment {
   return typeof value === 'object' && value !== null && 'epochMs' in value;
 }
 
-function settingsOf(diary: DiaryExport): ExportContents['settings'] {
-  const { onboarded, lastExportDay, symptomsAskedForDay, ...chosen } = diary.settings;
+function buildSettings(diary: DiaryExport): ExportContents['settings'] {
+  const { onboarded, lastExportDay, symptomsAskedForDay, ...preferences } = diary.settings;
   return {
-    ...chosen,
+    ...preferences,
     ...diary.entitlement,
-    streak: streakOf(diary.loggedDays, dayOf(diary.exportedAt, chosen.dayStartHour)),
+    streak: streakOf(diary.loggedDays, dayOf(diary.exportedAt, preferences.dayStartHour)),
     lastLogDate: diary.loggedDays.at(-1) ?? null,
   };
 }
 
-function candidatesOf({ analysis, challenges }: DiaryExport): object[] {
+/** Flags items without an `ingredientId` as `unlisted`, so restore does not resolve their labels. */
+function buildMealRecord({ id, at, ...meal }: Meal): object {
+  const items = meal.items.map((item) => (item.ingredientId ? item : { ...item, unlisted: true }));
+  return { id, eatenAt: at, ...meal, items };
+}
+
+function buildCandidateRecords({ analysis, challenges }: DiaryExport): object[] {
   return (analysis?.candidates ?? []).map((candidate) => {
     const { ingredientId, name, confidence, ratio, exposures, linkedSymptomTypes } = candidate;
     const status = statusOf(ingredientId, challenges);
@@ -40,10 +47,10 @@ function candidatesOf({ analysis, challenges }: DiaryExport): object[] {
   });
 }
 
-function listsOf(diary: DiaryExport): ExportContents['lists'] {
+function buildLists(diary: DiaryExport): ExportContents['lists'] {
   const { entries, ...records } = diary.records;
   return {
-    meals: ofKind(entries, 'meal').map(({ id, at, ...meal }) => ({ id, eatenAt: at, ...meal })),
+    meals: ofKind(entries, 'meal').map(buildMealRecord),
     symptoms: ofKind(entries, 'symptom'),
     stools: ofKind(entries, 'stool'),
     waters: ofKind(entries, 'water'),
@@ -55,7 +62,7 @@ function listsOf(diary: DiaryExport): ExportContents['lists'] {
     pastWaterGoals: diary.basis.pastWaterGoals,
     ingredients: records.ownFoods.map(({ aliases, category, serving, swaps, ...food }) => food),
     transitProfiles: diary.analysis ? [diary.analysis.transit] : [],
-    triggerCandidates: candidatesOf(diary),
+    triggerCandidates: buildCandidateRecords(diary),
     challenges: diary.challenges.map(({ days, endedBy, washout, ...challenge }) => challenge),
     programs: diary.programs.map(({ days, ...program }) => program),
     chatMessages: records.chatMessages,
@@ -63,6 +70,6 @@ function listsOf(diary: DiaryExport): ExportContents['lists'] {
   };
 }
 
-export function exportContents(diary: DiaryExport): ExportContents {
-  return { exportedAt: diary.exportedAt, settings: settingsOf(diary), lists: listsOf(diary) };
+export function buildExportContents(diary: DiaryExport): ExportContents {
+  return { exportedAt: diary.exportedAt, settings: buildSettings(diary), lists: buildLists(diary) };
 }

@@ -9,11 +9,11 @@ import { chatMessageSchema, weeklyReportSchema } from '../assistant/records';
 import { healthSampleSchema } from '../health/samples';
 import { ownFoodSchema } from '../ownFoods';
 import { mealSchema, OTHER_ENTRY_SCHEMAS } from './entrySchemas';
+import { DiaryFileError } from './fileErrors';
 import { fileSettingsSchema, pastWaterGoalSchema } from './fileSettings';
 import { ENTRY_LISTS, type ListName, RECORD_NAMES } from './format';
 import { type FileDocument, readDocument } from './readDocument';
 import { readRecord } from './readRecord';
-import { FileRefusal } from './refusals';
 import { createItemResolver } from './resolveItems';
 import { programSchema } from '../program/schema';
 import { challengeSchema } from '../reintroduction/schema';
@@ -25,7 +25,7 @@ function* readList<Value>(
 ): Work<Value[]> {
   const records = document[name] ?? [];
   if (!Array.isArray(records)) {
-    throw new FileRefusal(
+    throw new DiaryFileError(
       `This file has a fault: its ${RECORD_NAMES[name]} records are not a list.`
     );
   }
@@ -37,7 +37,7 @@ function* readList<Value>(
   return values;
 }
 
-/** Reads the whole file or throws a `FileRefusal`. Items may name the phone's own foods. */
+/** Reads the whole file or throws a `DiaryFileError`. Items may name the phone's own foods. */
 export function* parseDiaryFile(
   bytes: Uint8Array,
   phoneFoods: Food[] = [],
@@ -53,10 +53,10 @@ export function* parseDiaryFile(
   pastWaterGoals.sort((a, b) => (a.untilDay < b.untilDay ? -1 : 1));
 
   const listedFoods = yield* readList(document, 'ingredients', ownFoodSchema);
-  const { resolve, madeFoods } = createItemResolver([...listedFoods, ...phoneFoods]);
+  const { resolveItems, createdFoods } = createItemResolver([...listedFoods, ...phoneFoods]);
   const schemas = {
     ...OTHER_ENTRY_SCHEMAS,
-    meal: mealSchema.transform((meal): Entry => ({ ...meal, items: resolve(meal.items) })),
+    meal: mealSchema.transform((meal): Entry => ({ ...meal, items: resolveItems(meal.items) })),
   };
   const entryLists: Entry[][] = [];
   for (const kind of ENTRY_KINDS) {
@@ -70,7 +70,7 @@ export function* parseDiaryFile(
     basis: { dayStartHour, waterGoalMl, pastWaterGoals },
     records: {
       entries: entryLists.flat(),
-      ownFoods: [...listedFoods, ...madeFoods],
+      ownFoods: [...listedFoods, ...createdFoods],
       noSymptomDays: yield* readList(document, 'noSymptomDays', z.iso.date()),
       healthSamples: yield* readList(document, 'healthSamples', healthSampleSchema),
       challenges: yield* readList(document, 'challenges', challengeSchema),

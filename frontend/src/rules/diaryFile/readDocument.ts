@@ -1,7 +1,7 @@
 import type { Work } from '@/types/work';
 
+import { DiaryFileError, FILE_ERROR_MESSAGES, diagnoseInvalidJson } from './fileErrors';
 import { FORMAT_VERSION } from './format';
-import { FileRefusal, REFUSALS, whyNotJson } from './refusals';
 
 export type FileDocument = Record<string, unknown>;
 
@@ -17,7 +17,7 @@ function* decode(bytes: Uint8Array): Work<string> {
       yield;
     }
   } catch {
-    throw new FileRefusal(REFUSALS.notText);
+    throw new DiaryFileError(FILE_ERROR_MESSAGES.notUtf8);
   }
   return pieces.join('');
 }
@@ -26,7 +26,7 @@ function parseJson(text: string): FileDocument | null {
   try {
     return JSON.parse(text) as FileDocument | null;
   } catch {
-    throw new FileRefusal(whyNotJson(text));
+    throw new DiaryFileError(diagnoseInvalidJson(text));
   }
 }
 
@@ -35,5 +35,5 @@ export function* readDocument(bytes: Uint8Array): Work<FileDocument> {
   const document = parseJson(yield* decode(bytes));
   if (document?.formatVersion === FORMAT_VERSION) return document;
   const isNewer = Number(document?.formatVersion) > FORMAT_VERSION;
-  throw new FileRefusal(isNewer ? REFUSALS.newer : REFUSALS.foreign);
+  throw new DiaryFileError(isNewer ? FILE_ERROR_MESSAGES.newer : FILE_ERROR_MESSAGES.foreign);
 }

@@ -1,6 +1,6 @@
 import type { z } from 'zod';
 
-import { FileRefusal } from './refusals';
+import { DiaryFileError } from './fileErrors';
 
 const LONGEST_QUOTE = 40;
 
@@ -74,5 +74,7 @@ export function readRecord<Value>(record: unknown, schema: z.ZodType<Value>, pla
 
   const found = issue.path.reduce<unknown>((parent, key) => Object(parent)[key], record) ?? null;
   const fault = found === null ? 'missing.' : `${quote(found)}. ${ruleBrokenIn(issue)}`;
-  throw new FileRefusal(`This file has a fault in ${place}: ${subjectAt(issue.path)} is ${fault}`);
+  throw new DiaryFileError(
+    `This file has a fault in ${place}: ${subjectAt(issue.path)} is ${fault}`
+  );
 }

@@ -2,45 +2,50 @@ import type { MealItem } from '@/types/entries';
 import { findFoodByName, FOODS } from '@tumwell/common/foods/table';
 import type { Food } from '@tumwell/common/foods/types';
 
+import { LIMITS } from '../fields';
 import { rateItems } from '../mealItems';
 import { ownFood } from '../ownFoods';
 import type { FileItem } from './entrySchemas';
 
 interface ItemResolver {
-  /** One meal's items, each with a food and a level, and with its label as the file spelt it. */
-  resolve(items: FileItem[]): MealItem[];
-  /** The own foods made so far, for labels that named no known food. */
-  madeFoods: Food[];
+  /** Fills in `ingredientId`, `level` and `fodmapGroups` for one meal. Labels are unchanged. */
+  resolveItems(items: FileItem[]): MealItem[];
+  /** Own foods created so far, for labels that matched no known food. */
+  createdFoods: Food[];
 }
 
 export function createItemResolver(ownFoods: Food[]): ItemResolver {
-  const known = new Map([...ownFoods, ...FOODS].map((food) => [food.id, food]));
-  const madeFoods: Food[] = [];
+  const foodsById = new Map([...ownFoods, ...FOODS].map((food) => [food.id, food]));
+  const createdFoods: Food[] = [];
 
-  function foodIdOf({ ingredientId, label, level }: FileItem): string {
-    if (ingredientId && (level || known.has(ingredientId))) return ingredientId;
-    const food = findFoodByName(label) ?? ownFood(label);
-    if (!known.has(food.id)) {
-      known.set(food.id, food);
-      madeFoods.push(food);
+  function resolveFoodId(item: FileItem): string | undefined {
+    const { ingredientId, label, level, fodmapGroups } = item;
+    if (item.unlisted) return undefined;
+    if (ingredientId && (level || foodsById.has(ingredientId))) return ingredientId;
+
+    const name = label.trim().slice(0, LIMITS.nameLength);
+    const food = findFoodByName(label) ?? ownFood(name, { ownLevel: level, groups: fodmapGroups });
+    if (!foodsById.has(food.id)) {
+      foodsById.set(food.id, food);
+      createdFoods.push(food);
     }
     return food.id;
   }
 
-  function resolve(items: FileItem[]): MealItem[] {
-    const unrated = items.map((item): MealItem => ({
-      ...item,
-      ingredientId: foodIdOf(item),
-      fodmapGroups: [],
-      level: 'unknown',
-    }));
-    // A level in the file is the one that its day was scored with, so it stands.
-    return rateItems(unrated, (id) => known.get(id)).map((rated, index) => ({
-      ...rated,
-      ...items[index],
-      ingredientId: rated.ingredientId,
+  function createUnratedItem(item: FileItem): MealItem {
+    const { label, grams } = item;
+    return { ingredientId: resolveFoodId(item), label, grams, fodmapGroups: [], level: 'unknown' };
+  }
+
+  function resolveItems(items: FileItem[]): MealItem[] {
+    const ratedItems = rateItems(items.map(createUnratedItem), (id) => foodsById.get(id));
+    // A rating in the file takes precedence, because its day was scored with it.
+    return ratedItems.map((ratedItem, index) => ({
+      ...ratedItem,
+      fodmapGroups: items[index]?.fodmapGroups ?? ratedItem.fodmapGroups,
+      level: items[index]?.level ?? ratedItem.level,
     }));
   }
 
-  return { resolve, madeFoods };
+  return { resolveItems, createdFoods };
 }

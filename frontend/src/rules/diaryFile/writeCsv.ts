@@ -20,16 +20,16 @@ const NOT_DETAILS = new Set([...COLUMNS, ...UNEXPORTED_FIELDS]);
 /** Papa's own pattern misses a formula that runs over more than one line. */
 const FORMULA = /^(\s*[=+\-@]|[\t\r])/;
 
-function cellOf(value: unknown): unknown {
+function formatCell(value: unknown): unknown {
   if (isMoment(value)) return isoOf(value);
-  if (Array.isArray(value)) return value.join(', ');
+  if (Array.isArray(value)) return value.map(formatCell).join(', ');
   return typeof value === 'object' && value !== null ? `(${detailsOf(value)})` : value;
 }
 
 function detailsOf(fields: object): string {
   return Object.entries(fields)
     .filter(([field, value]) => !NOT_DETAILS.has(field) && String(value ?? '') !== '')
-    .map(([field, value]) => `${field}: ${cellOf(value)}`)
+    .map(([field, value]) => `${field}: ${formatCell(value)}`)
     .join('; ');
 }
 
@@ -55,7 +55,7 @@ export function* writeCsv({ settings, lists }: ExportContents): Generator<string
   const write = (record: string, fields: object): string =>
     linesOf(
       rowsOf(record, { ...fields }, settings.dayStartHour).map((row) => [
-        ...COLUMNS.map((column) => cellOf(row[column])),
+        ...COLUMNS.map((column) => formatCell(row[column])),
         detailsOf(row),
       ])
     );

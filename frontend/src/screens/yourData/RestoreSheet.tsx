@@ -1,78 +1,60 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 
+import { BlankSlate } from '@/components/base/BlankSlate';
 import { Button } from '@/components/base/Button';
 import { Notice } from '@/components/base/Notice';
 import { Sheet } from '@/components/base/Sheet';
 import { Text } from '@/components/base/Text';
 import { Column } from '@/components/layout/Flex';
-import { SAVE_FAILED } from '@/config/messages';
-import { useRuntime } from '@/hooks/useRuntime';
-import { useTask } from '@/hooks/useTask';
-import { FileRefusal, REFUSALS } from '@/rules/diaryFile/refusals';
+import { useSettings } from '@/hooks/useSettings';
 import type { Closable } from '@/screens/settings/SheetRow';
-import { previewRestore, restoreDiary } from '@/store/yourData/restoreDiary';
-import type { OnProgress, RestorePlan } from '@/types/diaryFile';
 import { countOf } from '@/utils/format';
-import { feelSuccess } from '@/utils/haptics';
 
 import { changesAnything } from './describePlan';
 import { RestorePreview } from './RestorePreview';
 import { TaskProgress } from './TaskProgress';
+import { useRestore } from './useRestore';
 
 export function RestoreSheet({ onClose }: Closable): ReactElement {
-  const runtime = useRuntime();
-  const { isRunning, progress, error, start } = useTask();
-  const [found, setFound] = useState<{ fileName: string; plan: RestorePlan } | null>(null);
+  const { step, progress, errorMessage, chooseFile, confirmRestore } = useRestore();
+  const nextStepHint = useSettings().onboarded
+    ? ''
+    : ' Finish setting up this phone to open your diary.';
 
-  async function choose(onProgress: OnProgress): Promise<void> {
-    setFound(null);
-    const file = await runtime.ports.files.pick();
-    if (!file) return;
-    setFound({ fileName: file.name, plan: await previewRestore(runtime, file, onProgress) });
-  }
-
-  async function restore(plan: RestorePlan, onProgress: OnProgress): Promise<void> {
-    await restoreDiary(runtime, plan, onProgress);
-    const entries = countOf(plan.additions.entries.length, 'entry', 'entries');
-    runtime.snacks.getState().show({ message: `Backup restored: ${entries} added` });
-    feelSuccess();
-    onClose();
-  }
-
-  function action(): ReactElement {
-    if (isRunning) {
-      return <TaskProgress label={found ? 'Restoring' : 'Reading the file'} share={progress} />;
+  function renderAction(): ReactElement {
+    if (step.name === 'done') return <Button label="Done" onPress={onClose} />;
+    if (progress !== null) {
+      const label = step.name === 'review' ? 'Restoring' : 'Reading the file';
+      return <TaskProgress label={label} share={progress} />;
     }
-    if (found && changesAnything(found.plan)) {
-      const onPress = (): void => start((onProgress) => restore(found.plan, onProgress));
-      return <Button label="Restore" onPress={onPress} />;
+    if (step.name === 'review' && changesAnything(step.plan)) {
+      return <Button label="Restore" onPress={() => confirmRestore(step.plan)} />;
     }
-    const label = found || error ? 'Choose another file' : 'Choose a file';
-    return <Button label={label} icon="folder-open-outline" onPress={() => start(choose)} />;
+    const label = step.name === 'review' || errorMessage ? 'Choose another file' : 'Choose a file';
+    return <Button label={label} icon="folder-open-outline" onPress={chooseFile} />;
   }
 
-  const otherFailure = found ? SAVE_FAILED : REFUSALS.unreadable;
   const footer = (
     <Column>
-      {!!error && (
-        <Notice
-          tone="red"
-          title="Nothing was changed"
-          message={error instanceof FileRefusal ? error.message : otherFailure}
-        />
-      )}
-      {action()}
+      {!!errorMessage && <Notice tone="red" title="Nothing was changed" message={errorMessage} />}
+      {renderAction()}
     </Column>
   );
   return (
-    <Sheet title="Restore a backup" footer={footer} onClose={() => !isRunning && onClose()}>
-      {found ? (
-        <RestorePreview {...found} />
-      ) : (
+    <Sheet title="Restore a backup" footer={footer} onClose={() => progress === null && onClose()}>
+      {step.name === 'choose' && (
         <Text color="secondary">
           Choose a JSON backup made by Tumwell. You will see what it holds before anything is added,
           and no entry on this phone is replaced. Photos are not included.
         </Text>
+      )}
+      {step.name === 'review' && <RestorePreview fileName={step.fileName} plan={step.plan} />}
+      {step.name === 'done' && (
+        <BlankSlate
+          emblem={{ icon: 'checkmark-circle-outline', tone: 'green' }}
+          title="Backup restored"
+          message={`${countOf(step.entryCount, 'entry', 'entries')} added.${nextStepHint}`}
+        />
       )}
     </Sheet>
   );

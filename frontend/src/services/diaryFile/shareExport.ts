@@ -1,7 +1,7 @@
 import { sum } from 'simple-statistics';
 
 import { calendarDateOf } from '@/rules/days';
-import { exportContents } from '@/rules/diaryFile/exportContents';
+import { buildExportContents } from '@/rules/diaryFile/exportContents';
 import { writeCsv } from '@/rules/diaryFile/writeCsv';
 import { writeJson } from '@/rules/diaryFile/writeJson';
 import type { Files } from '@/services/ports/files';
@@ -17,7 +17,7 @@ export function shareExport(
   format: ExportFormat,
   onProgress: OnProgress
 ): Promise<void> {
-  const contents = exportContents(diary);
+  const contents = buildExportContents(diary);
   const total = sum(Object.values(contents.lists).map((list) => list.length));
 
   async function* pieces(): AsyncGenerator<string> {

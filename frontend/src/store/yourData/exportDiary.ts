@@ -4,26 +4,34 @@ import { shareExport } from '@/services/diaryFile/shareExport';
 import { readPrograms } from '@/services/program/readPrograms';
 import { readChallenges } from '@/services/reintroduction/readChallenges';
 import type { DiaryExport, ExportFormat, OnProgress } from '@/types/diaryFile';
-import { inBackground } from '@/utils/background';
 
 import type { Runtime } from '../runtime';
 
-const SHARE_SPENT_READING = 0.4;
+const READ_PROGRESS_FRACTION = 0.4;
 
-async function gather(runtime: Runtime, onProgress: OnProgress): Promise<DiaryExport> {
-  const stored = await readStoredDiary(runtime.db, onProgress);
+async function readDiaryExport(runtime: Runtime, onProgress: OnProgress): Promise<DiaryExport> {
+  const storedDiary = await readStoredDiary(runtime.db, onProgress);
+  const from = storedDiary.loggedDays[0];
+  const to = storedDiary.loggedDays.at(-1);
   const { premium, premiumExpires } = runtime.premium.getState();
-  const [from, to] = [stored.loggedDays[0], stored.loggedDays.at(-1)];
+  // An expired entitlement locks trigger detection, but its data stays exportable.
+  const hasHadPremium = premium || premiumExpires !== null;
   return {
-    ...stored,
+    ...storedDiary,
     exportedAt: runtime.ports.clock.now(),
     settings: runtime.settings.getState().settings,
     entitlement: { premium, premiumExpires },
     scores: from && to ? await runtime.diary.readScores({ from, to }) : [],
     challenges: await readChallenges(runtime),
     programs: await readPrograms(runtime),
-    analysis: premium ? await runtime.triggers.current() : null,
+    analysis: hasHadPremium ? await runtime.triggers.current() : null,
   };
+}
+
+/** Never rejects: the file is already shared, so a failed settings write is not a failed export. */
+async function recordBackupDay({ settings, time }: Runtime): Promise<void> {
+  const { change } = settings.getState();
+  await change({ lastExportDay: time.getState().today }).catch(() => undefined);
 }
 
 export async function exportDiary(
@@ -31,11 +39,10 @@ export async function exportDiary(
   format: ExportFormat,
   onProgress: OnProgress
 ): Promise<void> {
-  const { ports, settings, time } = runtime;
-  const diary = await gather(runtime, stage(onProgress, 0, SHARE_SPENT_READING));
-  await shareExport(ports.files, diary, format, stage(onProgress, SHARE_SPENT_READING, 1));
-  // A CSV cannot be restored, so it is no backup.
-  if (format === 'json') {
-    inBackground(settings.getState().change({ lastExportDay: time.getState().today }));
-  }
+  const onReadProgress = stage(onProgress, 0, READ_PROGRESS_FRACTION);
+  const onWriteProgress = stage(onProgress, READ_PROGRESS_FRACTION, 1);
+  const diary = await readDiaryExport(runtime, onReadProgress);
+  await shareExport(runtime.ports.files, diary, format, onWriteProgress);
+  // CSV cannot be restored, so it does not count as a backup.
+  if (format === 'json') await recordBackupDay(runtime);
 }
