@@ -4,6 +4,7 @@ import { App } from '@tumwell/frontend/App';
 
 import { browserPorts } from './browserPorts';
 import { followOtherWindows, prepareFromAddress } from './browserSetup';
+import { exposeSqlConsole } from './sqlConsole';
 import { Workbench } from '../panel/Workbench';
 
 const WORKBENCH_MIN_WIDTH = 760;
@@ -14,6 +15,7 @@ const OTHER_TAB_NOTE_MS = 1500;
 const ports = browserPorts();
 const showsWorkbench = window.top === window && window.innerWidth >= WORKBENCH_MIN_WIDTH;
 followOtherWindows();
+exposeSqlConsole();
 
 /** Only one tab can have SQLite's file open, so any other waits its turn. */
 function AppInOneTab(): ReactElement | null {
