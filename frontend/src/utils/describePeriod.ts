@@ -1,4 +1,5 @@
 import { toOneDecimal } from '@/rules/amounts';
+import type { VolumeUnit } from '@/types/settings';
 import type { DayRange } from '@/types/time';
 import {
   type PeriodSummary,
@@ -7,9 +8,10 @@ import {
   type SymptomSummary,
   type TimeOfDay,
   TIMES_OF_DAY,
+  type WaterSummary,
 } from '@/types/trends';
 
-import { countOf, formatDay, formatNumber } from './format';
+import { countOf, formatDay, formatNumber, formatVolume } from './format';
 
 export const TIME_OF_DAY_HOURS: Record<TimeOfDay, string> = {
   night: '00–06',
@@ -34,8 +36,12 @@ export function formatShare(part: number, whole: number): string {
   return part > 0 && percent === 0 ? '<1%' : `${percent}%`;
 }
 
-export function formatRange({ from, to }: DayRange, style?: 'full'): string {
-  return [...new Set([from, to])].map((day) => formatDay(day, style)).join(' to ');
+export function formatRange(
+  { from, to }: DayRange,
+  style?: 'short' | 'shortWithYear' | 'full'
+): string {
+  if (from === to) return formatDay(from, style);
+  return `${formatDay(from, style)} to ${formatDay(to, style)}`;
 }
 
 export function describeSymptomDays({ symptomDays, wellDays }: SymptomSummary): string {
@@ -51,7 +57,14 @@ export function describeWorstTime({ byTimeOfDay }: SymptomSummary): string | nul
   return tied ? null : `Most often in the ${time}`;
 }
 
-export function describeMood({ averageStress, averageMood }: PeriodSummary): string {
+export function describeWater(water: WaterSummary, unit: VolumeUnit): string | null {
+  if (water.averageMl === null) return null;
+  const average = formatVolume(Math.round(water.averageMl), unit);
+  return `${average} on an average day, with the goal met on ${water.goalDays} of ${countOf(water.days, 'day')}.`;
+}
+
+export function describeMood({ averageStress, averageMood }: PeriodSummary): string | null {
+  if (averageMood === null) return null;
   return `Stress averaged ${formatAverage(averageStress)} of 5, and mood ${formatAverage(averageMood)}.`;
 }
 

@@ -12,7 +12,9 @@ import type { DayKey, Moment } from '@/types/time';
 const DAY_PATTERNS = {
   number: 'd',
   name: 'EEEE',
+  shortName: 'EEE',
   short: 'd MMM',
+  shortWithYear: 'd MMM yyyy',
   weekday: 'EEE d MMM',
   long: 'EEEE d MMM',
   full: 'd MMMM yyyy',

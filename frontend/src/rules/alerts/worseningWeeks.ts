@@ -1,25 +1,36 @@
+import { daysInWeek } from 'date-fns/constants';
 import { mean } from 'simple-statistics';
 
 import { symptomLoad, symptomsKnown } from '@/rules/diaryDays';
-import { weeksOf } from '@/rules/trends/weeks';
+import { splitIntoPeriods } from '@/rules/trends/periods';
 import type { WorseningWeek } from '@/types/alerts';
 import type { DiaryDay } from '@/types/diary';
 import type { DayRange } from '@/types/time';
 
-/** A week is worse when its daily load rises by both this factor and this many points. */
-export const WORSENING = { factor: 1.5, points: 3, knownDays: 4 } as const;
+/** The mean daily load must rise by both this factor and `MIN_LOAD_INCREASE`. */
+export const MIN_LOAD_FACTOR = 1.5;
+export const MIN_LOAD_INCREASE = 3;
+const MIN_KNOWN_DAYS = 4;
 
-function dailyLoad(days: DiaryDay[]): number | null {
-  const known = days.filter(symptomsKnown);
-  return known.length >= WORSENING.knownDays ? mean(known.map(symptomLoad)) : null;
+/** Returns null when fewer than `MIN_KNOWN_DAYS` have a symptom or a "no symptoms" tap. */
+function calculateMeanLoad(days: DiaryDay[]): number | null {
+  const knownDays = days.filter(symptomsKnown);
+  return knownDays.length >= MIN_KNOWN_DAYS ? mean(knownDays.map(symptomLoad)) : null;
+}
+
+function isWorsening(load: number, loadBefore: number): boolean {
+  return load >= loadBefore * MIN_LOAD_FACTOR && load >= loadBefore + MIN_LOAD_INCREASE;
 }
 
 export function findWorseningWeeks(range: DayRange, days: DiaryDay[]): WorseningWeek[] {
-  const weeks = weeksOf(range, days).map((week) => ({ ...week, load: dailyLoad(week.days) }));
-  return weeks.flatMap(({ from, to, load }, index) => {
-    const loadBefore = weeks[index - 1]?.load ?? null;
-    if (load === null || loadBefore === null) return [];
-    const threshold = Math.max(loadBefore * WORSENING.factor, loadBefore + WORSENING.points);
-    return load >= threshold ? { kind: 'worseningWeek', from, to, load, loadBefore } : [];
-  });
+  const alerts: WorseningWeek[] = [];
+  let loadBefore: number | null = null;
+  for (const week of splitIntoPeriods(range, days, daysInWeek)) {
+    const load = calculateMeanLoad(week.days);
+    if (load !== null && loadBefore !== null && isWorsening(load, loadBefore)) {
+      alerts.push({ kind: 'worseningWeek', from: week.from, to: week.to, load, loadBefore });
+    }
+    loadBefore = load;
+  }
+  return alerts;
 }

@@ -6,10 +6,15 @@ import type { DayKey, DayRange } from '@/types/time';
 
 import { averageOf } from './tally';
 
-/** What a day measured. Null means that it was not logged, which is never the same as zero. */
+function getMaxSeverity(day: DiaryDay): number {
+  return Math.max(0, ...ofKind(day.entries, 'symptom').map(({ severity }) => severity));
+}
+
+/** One getter for each measure. It returns null, never 0, when `day` has no data for the measure. */
 export const DAILY = {
   score: (day) => scoreDay(day)?.score ?? null,
   symptomLoad: (day) => (symptomsKnown(day) ? symptomLoad(day) : null),
+  maxSeverity: (day) => (symptomsKnown(day) ? getMaxSeverity(day) : null),
   highPortions: (day) => (hasMeal(day) ? highItemsEaten(day).length : null),
   waterMl: (day) => waterDrunk(day) || null,
   mood: (day) => averageOf(ofKind(day.entries, 'mood').map(({ mood }) => mood)),
@@ -31,10 +36,6 @@ export function calendarOf(range: DayRange, days: DiaryDay[]): CalendarDay[] {
 
 export function measureOn({ logged }: CalendarDay, measure: DailyMeasure): number | null {
   return logged ? DAILY[measure](logged) : null;
-}
-
-export function daysWithin({ from, to }: DayRange, days: DiaryDay[]): DiaryDay[] {
-  return days.filter(({ day }) => day >= from && day <= to);
 }
 
 export function metWaterGoal(day: DiaryDay): boolean {

@@ -1,6 +1,15 @@
-// UNBUILT
 import type { ReactElement } from 'react';
 
-export function ReportsScreen(): ReactElement | null {
-  return null;
+import { Page } from '@/components/layout/Page';
+import { WeeklyReportList } from '@/screens/weeklyReport/WeeklyReportList';
+
+import { PdfCard } from './PdfCard';
+
+export function ReportsScreen(): ReactElement {
+  return (
+    <Page title="Reports">
+      <PdfCard />
+      <WeeklyReportList />
+    </Page>
+  );
 }

@@ -4,7 +4,7 @@ import { LineChart } from '@/components/charts/LineChart';
 import { ENTRY_EMBLEMS } from '@/components/entries/emblems';
 import { describeMood } from '@/utils/describePeriod';
 
-import { dailyPoints, describeSpan } from './dailyPoints';
+import { buildDailyPoints, describeSeries } from './dailyPoints';
 import { NotLogged } from './NotLogged';
 import { TrendPanel, TrendPart } from './TrendPanel';
 import type { Trends } from './useTrends';
@@ -17,16 +17,17 @@ const SCALES = [
 ] as const;
 
 export function MoodTrend({ calendar, summary }: Trends): ReactElement {
-  if (summary.averageMood === null) return <NotLogged kind="mood" title={TITLE} />;
+  const finding = describeMood(summary);
+  if (!finding) return <NotLogged kind="mood" title={TITLE} />;
   return (
-    <TrendPanel emblem={ENTRY_EMBLEMS.mood} title={TITLE} finding={describeMood(summary)}>
+    <TrendPanel emblem={ENTRY_EMBLEMS.mood} title={TITLE} finding={finding}>
       {SCALES.map(({ measure, title, note, tone }) => {
-        const points = dailyPoints(calendar, measure);
+        const points = buildDailyPoints(calendar, measure);
         return (
           <TrendPart key={measure} title={title} note={note}>
             <LineChart
               points={points}
-              summary={describeSpan(`${title} out of 5`, points)}
+              summary={describeSeries(`${title} out of 5`, points)}
               tone={tone}
               min={1}
               max={5}

@@ -8,7 +8,7 @@ import { Column, Row } from '@/components/layout/Flex';
 import { radius, space, themedStyles, useTheme } from '@/theme';
 import { countOf } from '@/utils/format';
 
-import { dailyPoints, describeSpan } from './dailyPoints';
+import { buildDailyPoints, describeSeries } from './dailyPoints';
 import type { Trends } from './useTrends';
 
 /** The axis starts at the first of these that every score reaches. */
@@ -27,7 +27,7 @@ export function ScoreTrend({ calendar, summary, scoreBefore }: Trends): ReactEle
   const score = Math.round(summary.averageScore ?? 0);
   const before = scoreBefore === null ? null : Math.round(scoreBefore);
   const change = score - (before ?? score);
-  const points = dailyPoints(calendar, 'score');
+  const points = buildDailyPoints(calendar, 'score');
   return (
     <Card variant="hero">
       <Column gap="xxs">
@@ -53,7 +53,7 @@ export function ScoreTrend({ calendar, summary, scoreBefore }: Trends): ReactEle
       </Column>
       <LineChart
         points={points}
-        summary={describeSpan('Wellness score', points)}
+        summary={describeSeries('Wellness score', points)}
         tone="onFill"
         min={AXIS_FLOORS.find((floor) => points.every(({ value }) => (value ?? floor) >= floor))}
         max={100}

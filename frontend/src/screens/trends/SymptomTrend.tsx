@@ -13,7 +13,7 @@ import {
 } from '@/utils/describePeriod';
 import { countOf, listOf } from '@/utils/format';
 
-import { dailyPoints, describeSpan } from './dailyPoints';
+import { buildDailyPoints, describeSeries } from './dailyPoints';
 import { NotLogged } from './NotLogged';
 import { TrendPanel, TrendPart } from './TrendPanel';
 import type { Trends } from './useTrends';
@@ -23,7 +23,7 @@ const EMBLEM = ENTRY_EMBLEMS.symptom;
 export function SymptomTrend({ calendar, summary: { symptoms } }: Trends): ReactElement {
   const { byType, byTimeOfDay, count, wellDays } = symptoms;
   if (count + wellDays === 0) return <NotLogged kind="symptom" title="Symptoms" />;
-  const loads = dailyPoints(calendar, 'symptomLoad');
+  const loads = buildDailyPoints(calendar, 'symptomLoad');
   const times = TIMES_OF_DAY.map((time) => ({
     label: TIME_OF_DAY_HOURS[time],
     value: byTimeOfDay[time],
@@ -34,7 +34,7 @@ export function SymptomTrend({ calendar, summary: { symptoms } }: Trends): React
       <TrendPart title="By day" note="Severities added up">
         <ColumnChart
           points={loads}
-          summary={describeSpan('Symptom load', loads)}
+          summary={describeSeries('Symptom load', loads)}
           tone={EMBLEM.tone}
         />
       </TrendPart>

@@ -5,21 +5,26 @@ import { type CalendarDay, type DailyMeasure, measureOn } from '@/rules/trends/d
 import { formatAverage } from '@/utils/describePeriod';
 import { countOf, formatDay } from '@/utils/format';
 
-/** One point for each day, and a gap where it was not logged. A week is labelled by weekday. */
-export function dailyPoints(
+/** Returns one point for each day of `calendar`. `value` is null where `measure` was not logged. */
+export function buildDailyPoints(
   calendar: CalendarDay[],
   measure: DailyMeasure
 ): (ChartPoint & CalendarDay)[] {
   const isWeek = calendar.length <= daysInWeek;
-  return calendar.map((date) => ({
-    ...date,
-    label: isWeek ? formatDay(date.day, 'name').slice(0, 3) : formatDay(date.day),
-    value: measureOn(date, measure),
+  return calendar.map((calendarDay) => ({
+    ...calendarDay,
+    label: formatDay(calendarDay.day, isWeek ? 'shortName' : 'short'),
+    value: measureOn(calendarDay, measure),
   }));
 }
 
-/** A chart of days in words, for a screen reader. */
-export function describeSpan(name: string, points: ChartPoint[]): string {
+function describePoint({ label, value }: ChartPoint): string {
+  return `${label} ${value === null ? 'not logged' : formatAverage(value)}`;
+}
+
+/** Returns a chart's accessibility label: every value for up to 7 points, else min, max and last. */
+export function describeSeries(name: string, points: ChartPoint[]): string {
+  if (points.length <= daysInWeek) return `${name}: ${points.map(describePoint).join(', ')}.`;
   const values = points.flatMap(({ value }) => value ?? []);
   const lowest = formatAverage(Math.min(...values));
   const highest = formatAverage(Math.max(...values));

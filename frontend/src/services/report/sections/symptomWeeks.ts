@@ -1,0 +1,60 @@
+import { daysInWeek } from 'date-fns/constants';
+
+import { daysIn, rangeEnding } from '@/rules/days';
+import { type CalendarDay, calendarOf, measureOn } from '@/rules/trends/daily';
+import { countDays, type Period, splitIntoPeriods } from '@/rules/trends/periods';
+import { summariseSymptoms } from '@/rules/trends/symptoms';
+import type { CareReport } from '@/types/report';
+import { formatRange } from '@/utils/describePeriod';
+import { formatDay } from '@/utils/format';
+
+import { renderBlock, renderNote } from '../elements';
+import { type Content, type Html, html } from '../html';
+import { renderTable, type TableColumn } from '../table';
+
+const MIN_SEVERE_VALUE = 7;
+/** WebKit does not repeat `thead` after a page break, so long ranges get one table per quarter. */
+const DAYS_PER_TABLE = 13 * daysInWeek;
+const LEGEND =
+  'Each box holds the day’s worst severity. A well day (0) was marked “no symptoms”. An empty box is a day with no word on symptoms.';
+
+function renderDayCell(calendarDay: CalendarDay): Html {
+  const severity = measureOn(calendarDay, 'maxSeverity');
+  if (severity === null) return html`<span class="unknown">&nbsp;</span>`;
+  if (severity === 0) return html`<span class="well">0</span>`;
+  return html`<span class="${severity < MIN_SEVERE_VALUE ? 'mild' : 'severe'}">${severity}</span>`;
+}
+
+function buildRow(week: Period): Content[] {
+  const { symptomDays, wellDays, worstSeverity } = summariseSymptoms(week.days);
+  const unknownDays = countDays(week) - symptomDays - wellDays;
+  const dayCells = calendarOf(rangeEnding(week.to, daysInWeek), week.days).map((calendarDay) =>
+    calendarDay.day < week.from ? html`<span></span>` : renderDayCell(calendarDay)
+  );
+  const weekCell = html`<div class="week">${dayCells}</div>`;
+  return [formatRange(week), weekCell, symptomDays, wellDays, unknownDays, worstSeverity ?? '—'];
+}
+
+function renderWeekTable(quarter: Period): Html {
+  const weekdays = daysIn(rangeEnding(quarter.to, daysInWeek)).map(
+    (day) => html`<span>${formatDay(day, 'shortName')}</span>`
+  );
+  const columns: TableColumn[] = [
+    { heading: 'Week', widthPercent: 19 },
+    { heading: html`<div class="week">${weekdays}</div>`, widthPercent: 37 },
+    { heading: 'Symptom days', widthPercent: 14, align: 'right' },
+    { heading: 'Well days', widthPercent: 11, align: 'right' },
+    { heading: 'Not known', widthPercent: 12, align: 'right' },
+    { heading: 'Worst', widthPercent: 7, align: 'right' },
+  ];
+  return renderTable(columns, splitIntoPeriods(quarter, quarter.days, daysInWeek).map(buildRow));
+}
+
+export function renderSymptomWeeks({ range, days }: CareReport): Html[] {
+  const quarters = splitIntoPeriods(range, days, DAYS_PER_TABLE);
+  const loggedQuarters = quarters.filter((quarter) => quarter.days.length > 0);
+  return loggedQuarters.map((quarter, index) => {
+    const title = quarters.length > 1 ? `By week, ${formatRange(quarter, 'full')}` : 'By week';
+    return renderBlock(title, [index === 0 && renderNote(LEGEND), renderWeekTable(quarter)]);
+  });
+}
