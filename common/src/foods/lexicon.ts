@@ -19,7 +19,7 @@ export const MODIFIER_WORDS = createWordSet(`
   sauteed poached braised stewed toasted smoked mashed chopped sliced diced grated shredded crushed
   minced ground peeled melted drained rinsed cold hot warm iced plain whole organic homemade
   leftover leftovers natural lean light lite skinless boneless salted unsalted unsweetened common
-  alcoholic
+  alcoholic percent size broiled
 `);
 
 /** Words that make a food the opposite of its plain form. Every result must match them. */
@@ -71,6 +71,7 @@ export const QUERY_REWRITES: [RegExp, string][] = [
   [/\bcaffeine free\b/g, 'decaf'],
   [/\b(plant based|meat free|meatless)\b/g, 'vegan'],
   [/\b(free range|fat free|(low|non|full|half|reduced) ?fat)\b/g, ''],
+  [/\bnon \S+/g, ''],
   // Removes excluded ingredients, so "burger no onion" does not match onion.
   [/ (no|without|minus) .*|^(no|without) \S+( (or|and) \S+)?/g, ''],
 ];

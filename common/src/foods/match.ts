@@ -23,7 +23,7 @@ const WEIGHTS = {
   exactText: 1,
   optionalWord: 0.9,
   primaryName: 0.5,
-  lastQueryWord: 0.3,
+  headNoun: 0.3,
   sameFirstWord: 0.2,
 };
 
@@ -36,7 +36,7 @@ function matchName(name: IndexedName, query: QueryWord[], queryText: string): Ma
   const nameSimilarities = name.terms.map(() => 0);
   const querySimilarities: number[] = [];
   let bonus = name.isAlias ? 0 : WEIGHTS.primaryName;
-  for (const { similarities, isOptional, isRequired } of query) {
+  for (const { similarities, isOptional, isRequired, isHeadNoun } of query) {
     const termIndex = name.terms.findIndex(
       (term, index) => nameSimilarities[index] === 0 && similarities.has(term)
     );
@@ -45,9 +45,13 @@ function matchName(name: IndexedName, query: QueryWord[], queryText: string): Ma
     else if (isRequired) return undefined;
     if (isOptional) bonus += similarity * WEIGHTS.optionalWord;
     else querySimilarities.push(similarity);
+    if (isHeadNoun) {
+      // The head noun counts twice towards query coverage.
+      querySimilarities.push(similarity);
+      bonus += similarity * WEIGHTS.headNoun;
+    }
   }
   if (name.normalisedText === queryText) bonus += WEIGHTS.exactText;
-  if (querySimilarities.at(-1)) bonus += WEIGHTS.lastQueryWord;
   if (query[0]?.similarities.has(name.terms[0] ?? '')) bonus += WEIGHTS.sameFirstWord;
 
   const matchedWordCount = nameSimilarities.filter(Boolean).length;
@@ -67,7 +71,7 @@ function matchName(name: IndexedName, query: QueryWord[], queryText: string): Ma
 /** Returns the names that share a food word with `query`. "Gluten free" counts only on its own. */
 function findCandidates(query: QueryWord[], { namesByTerm }: SearchIndex): IndexedName[] {
   const mainWords = query.filter((word) => !word.isOptional);
-  const foodWords = mainWords.filter((word) => !word.isRequired);
+  const foodWords = mainWords.filter((word) => !word.isRequired && word.similarities.size > 0);
   const lookupWords = foodWords.length > 0 ? foodWords : mainWords;
   const terms = lookupWords.flatMap((word) => [...word.similarities.keys()]);
   return [...new Set(terms.flatMap((term) => namesByTerm.get(term) ?? []))];
@@ -90,8 +94,9 @@ function dropWeakMatches(matches: Match[]): Match[] {
 
 /** Returns the names that match `text`, highest score first. */
 export function findMatches(text: string, index: SearchIndex): Match[] {
-  const queryText = normaliseText(text.slice(0, MAX_QUERY_LENGTH));
-  const query = parseQuery(queryText, index);
+  const truncatedText = text.slice(0, MAX_QUERY_LENGTH);
+  const query = parseQuery(truncatedText, index);
+  const queryText = normaliseText(truncatedText);
   const matches = findCandidates(query, index).flatMap(
     (name) => matchName(name, query, queryText) ?? []
   );

@@ -1,7 +1,7 @@
 import { MODIFIER_WORDS, NEGATING_WORDS, QUERY_REWRITES } from './lexicon';
 import type { SearchIndex } from './searchIndex';
 import { findExactTerm, findSimilarTerms, type TermSimilarities } from './spelling';
-import { splitWords, stemWord } from './words';
+import { normaliseText, splitWords, stemWord } from './words';
 
 export interface QueryWord {
   similarities: TermSimilarities;
@@ -9,10 +9,13 @@ export interface QueryWord {
   isOptional: boolean;
   /** A negation such as "lactose free": a result without it would be the opposite food. */
   isRequired: boolean;
+  /** The main food of the query: "hummus" in "red pepper hummus with pitta". */
+  isHeadNoun: boolean;
 }
 
 const MAX_WORD_COUNT = 10;
 const MIN_PART_LENGTH = 3;
+const CLAUSE_SEPARATOR = /,| \(| (?:with|w\/|in|on) /i;
 const NEGATING_TERMS = [...NEGATING_WORDS].map(stemWord);
 const FREE_TERM = stemWord('free');
 
@@ -48,8 +51,8 @@ function splitCompound(word: string, index: SearchIndex): string[] {
   return [word];
 }
 
-function extractWords(normalisedText: string, index: SearchIndex): string[] {
-  let text = normalisedText;
+function extractWords(queryText: string, index: SearchIndex): string[] {
+  let text = normaliseText(queryText);
   for (const [pattern, replacement] of QUERY_REWRITES)
     text = text.replace(pattern, replacement).trim();
   // A stop word on its own is kept as a prefix: "on" is the start of "onion".
@@ -63,15 +66,23 @@ function isClosestTerm(similarities: TermSimilarities | undefined, term: string)
   return similarities.get(term) === Math.max(...similarities.values());
 }
 
-export function parseQuery(normalisedText: string, index: SearchIndex): QueryWord[] {
-  const words = extractWords(normalisedText, index);
+/** Returns the last food word of the first clause of `queryText`. */
+function findHeadNoun(queryText: string, index: SearchIndex): string | undefined {
+  const [firstClause = ''] = queryText.split(CLAUSE_SEPARATOR);
+  const foodWords = extractWords(firstClause, index).filter((word) => !isModifier(word));
+  return foodWords.at(-1);
+}
+
+export function parseQuery(queryText: string, index: SearchIndex): QueryWord[] {
+  const words = extractWords(queryText, index);
+  const headNoun = findHeadNoun(queryText, index);
   const hasFoodWord = !words.every(isModifier);
   const parsedWords = words.map((word) => {
     const isOptional = hasFoodWord && isModifier(word);
     const similarities = isOptional
       ? findExactTerm(word)
       : findSimilarTerms(word, isIndexed(word, index), index.vocabulary);
-    return { similarities, isOptional };
+    return { similarities, isOptional, isHeadNoun: word === headNoun };
   });
   return parsedWords.map((word, wordIndex) => {
     const isNegation = NEGATING_TERMS.some((term) => isClosestTerm(word.similarities, term));

@@ -1,21 +1,30 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
 import { ownFood, type OwnFoodDetails } from '@/rules/ownFoods';
-import { insertOwnFoods, selectOwnFoods } from '@/services/database/foodRepository';
+import {
+  deleteOwnFood,
+  insertOwnFoods,
+  selectOwnFoods,
+  upsertOwnFood,
+} from '@/services/database/foodRepository';
 import { loadFoodTable } from '@/services/foods/loadFoodTable';
+import type { Sql } from '@/services/ports/sql';
 import { createFoodSearch, type FoodSearch } from '@tumwell/common/foods/search';
 import type { FindFood, Food, FoodTable } from '@tumwell/common/foods/types';
 
 import type { Core } from './core';
 
-/** The user's own foods, then the table's. */
-interface KnownFoods extends FoodTable, FoodSearch {
+/** The user's own foods followed by the bundled table, with lookup and search over both. */
+interface FoodCatalogue extends FoodTable, FoodSearch {
   findFood: FindFood;
 }
 
-interface FoodState extends KnownFoods {
-  /** Gives the food that the user already has under this name, if there is one. */
+interface FoodState extends FoodCatalogue {
+  /** Returns the existing own food, unchanged, when one already has this `name`. */
   addOwnFood(name: string, details?: Partial<OwnFoodDetails>): Promise<Food>;
+  /** Inserts `food`, or replaces the own food with the same id. Saved meals are not re-rated. */
+  saveOwnFood(food: Food): Promise<void>;
+  removeOwnFood(id: string): Promise<void>;
 }
 
 export type FoodStore = StoreApi<FoodState>;
@@ -23,25 +32,40 @@ export type FoodStore = StoreApi<FoodState>;
 export async function openFoodStore({ db, lifecycle }: Core): Promise<FoodStore> {
   const table = await loadFoodTable(db);
 
-  async function readFoods(): Promise<KnownFoods> {
-    const known = { ...table, foods: [...(await db.read(selectOwnFoods)), ...table.foods] };
-    const byId = new Map(known.foods.map((food) => [food.id, food]));
-    return { ...known, ...createFoodSearch(known), findFood: (id) => byId.get(id) };
+  async function readCatalogue(): Promise<FoodCatalogue> {
+    const ownFoods = await db.read(selectOwnFoods);
+    const mergedTable = { ...table, foods: [...ownFoods, ...table.foods] };
+    const foodsById = new Map(mergedTable.foods.map((food) => [food.id, food]));
+    return {
+      ...mergedTable,
+      ...createFoodSearch(mergedTable),
+      findFood: (id) => foodsById.get(id),
+    };
   }
 
-  const initial = await readFoods();
+  const initialCatalogue = await readCatalogue();
   return createStore<FoodState>((set, get) => {
-    const reload = async (): Promise<void> => set(await readFoods());
-    db.onChange(['foods'], reload);
-    lifecycle.erase.on(reload);
+    async function reloadCatalogue(): Promise<void> {
+      set(await readCatalogue());
+    }
+
+    /** Resolves only once the state reflects the write, which `db.onChange` does not guarantee. */
+    async function writeOwnFoods(write: (sql: Sql) => Promise<void>): Promise<void> {
+      await db.write(['foods'], write);
+      await reloadCatalogue();
+    }
+
+    db.onChange(['foods'], reloadCatalogue);
+    lifecycle.erase.on(reloadCatalogue);
     return {
-      ...initial,
+      ...initialCatalogue,
       async addOwnFood(name, details) {
         const food = ownFood(name, details);
-        await db.write(['foods'], (sql) => insertOwnFoods(sql, [food]));
-        await reload();
+        await writeOwnFoods((sql) => insertOwnFoods(sql, [food]));
         return get().findFood(food.id) ?? food;
       },
+      saveOwnFood: (food) => writeOwnFoods((sql) => upsertOwnFood(sql, food)),
+      removeOwnFood: (id) => writeOwnFoods((sql) => deleteOwnFood(sql, id)),
     };
   });
 }

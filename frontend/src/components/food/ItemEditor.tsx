@@ -5,32 +5,33 @@ import { Card } from '@/components/base/Card';
 import { Field } from '@/components/base/Field';
 import { IconButton } from '@/components/base/IconButton';
 import { Pill } from '@/components/base/Pill';
-import { Stepper } from '@/components/base/Stepper';
 import { Text } from '@/components/base/Text';
+import { type Action, TextLink } from '@/components/base/TextLink';
 import { Column, Row } from '@/components/layout/Flex';
 import { GROUP_LABELS } from '@/config/labels';
-import { stepGrams } from '@/rules/portionSteps';
 import { space } from '@/theme';
 import type { MealItem } from '@/types/entries';
+import { capitalise } from '@/utils/format';
 import { describePortion } from '@/utils/portions';
 import type { FoodTag, Serving } from '@tumwell/common/foods/types';
 
 import { CautionPills } from './CautionPills';
+import { GramsStepper } from './GramsStepper';
 import { LevelPill } from './LevelPill';
 
 interface ItemEditorProps {
-  /** Rated at the amount that is typed. */
+  /** Rated at the amount in `gramsText`. */
   item: MealItem;
   serving?: Serving;
   cautions: FoodTag[];
   gramsText: string;
   gramsRef?: Ref<TextInput>;
   error?: string;
+  /** A link beside the level. */
+  action?: Action;
   onChangeGrams(text: string): void;
   onRemove(): void;
 }
-
-const SERVING_GRAMS_WHEN_UNKNOWN = 20;
 
 export function ItemEditor({
   item,
@@ -39,10 +40,10 @@ export function ItemEditor({
   gramsText,
   gramsRef,
   error,
+  action,
   onChangeGrams,
   onRemove,
 }: ItemEditorProps): ReactElement {
-  const servingGrams = serving?.grams ?? SERVING_GRAMS_WHEN_UNKNOWN;
   return (
     <Field error={error}>
       <Card style={styles.card}>
@@ -51,29 +52,28 @@ export function ItemEditor({
             <Text variant="strong">{item.label}</Text>
             {serving && (
               <Text variant="caption" color="secondary">
-                {describePortion(serving, item.grams)}
+                {capitalise(describePortion(serving, item.grams))}
               </Text>
             )}
           </Column>
-          <Stepper
-            subject={item.label}
-            unit="g"
-            inputRef={gramsRef}
+          <GramsStepper
+            name={item.label}
+            serving={serving}
+            grams={item.grams}
             text={gramsText}
+            inputRef={gramsRef}
             onChangeText={onChangeGrams}
-            onStep={(direction) =>
-              onChangeGrams(String(stepGrams(item.grams, servingGrams, direction)))
-            }
           />
         </Row>
         <Row>
-          <Row wrap grow gap="xs">
+          <Row wrap grow gap="xs" style={styles.pills}>
             <LevelPill level={item.level} />
             {item.level !== 'low' &&
               item.fodmapGroups.map((group) => <Pill key={group} label={GROUP_LABELS[group]} />)}
             <CautionPills tags={cautions} />
           </Row>
-          <IconButton icon="close" label={`Remove ${item.label}`} onPress={onRemove} />
+          {action && <TextLink {...action} />}
+          <IconButton icon="trash-outline" label={`Remove ${item.label}`} onPress={onRemove} />
         </Row>
       </Card>
     </Field>
@@ -81,6 +81,7 @@ export function ItemEditor({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 0, padding: space.md, paddingLeft: space.lg, paddingBottom: space.xs },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 120 },
+  card: { gap: 0, padding: space.md, paddingLeft: space.lg, paddingBottom: space.xxs },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: 84 },
+  pills: { paddingVertical: space.sm },
 });

@@ -4,7 +4,10 @@ import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '@/theme';
 
-export type IconName = ComponentProps<typeof Ionicons>['name'] | 'toilet-outline';
+import { ICON_PATHS } from './iconPaths';
+
+type CustomIconName = keyof typeof ICON_PATHS;
+export type IconName = ComponentProps<typeof Ionicons>['name'] | CustomIconName;
 
 export const ICON_FONT = Ionicons.font;
 
@@ -14,21 +17,25 @@ interface IconProps {
   color?: string;
 }
 
+function isCustomIcon(name: IconName): name is CustomIconName {
+  return name in ICON_PATHS;
+}
+
 /** Decoration only: the text or control beside an icon carries its meaning. */
 export function Icon({ name, size = 22, color }: IconProps): ReactElement {
   const { colors } = useTheme();
-  const ink = color ?? colors.secondary;
-  if (name !== 'toilet-outline')
-    return <Ionicons aria-hidden name={name} size={size} color={ink} />;
-
-  // Ionicons has no toilet, so this one is drawn to match its line.
+  const strokeColor = color ?? colors.secondary;
+  if (!isCustomIcon(name)) {
+    return <Ionicons aria-hidden name={name} size={size} color={strokeColor} />;
+  }
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24">
       <Path
-        d="M5.5 11V3h6v8M4 11h16c0 3.2-2 5.3-5 6.1l.6 3.9H8.4l.6-3.9C6 16.3 4 14.2 4 11Z"
+        d={ICON_PATHS[name]}
         fill="none"
-        stroke={ink}
+        stroke={strokeColor}
         strokeWidth={1.5}
+        strokeLinecap="round"
         strokeLinejoin="round"
       />
     </Svg>

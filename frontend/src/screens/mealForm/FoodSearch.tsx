@@ -1,80 +1,76 @@
-import { type ReactElement, type Ref, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import type { TextInput } from 'react-native';
 
-import { ListRow } from '@/components/base/ListRow';
 import { SearchField } from '@/components/base/SearchField';
 import { Column } from '@/components/layout/Flex';
-import { SAVE_FAILED } from '@/config/messages';
-import { useFoods } from '@/hooks/useFoods';
+import { useFoodSearch } from '@/hooks/useFoodSearch';
 import { useSettledText } from '@/hooks/useSettledText';
 import { FIELDS } from '@/rules/fields';
-import { itemOf } from '@/rules/mealItems';
-import type { MealAddition, MealItem } from '@/types/entries';
+import type { MealAddition } from '@/types/entries';
+import { summariseItems } from '@/utils/describeEntry';
 
 import { FoodResults } from './FoodResults';
 
 interface FoodSearchProps {
-  text: string;
-  recent: MealItem[];
+  /** Each new object replaces the search text and focuses the field. */
+  prefill?: { text: string };
   error?: string;
-  inputRef: Ref<TextInput>;
-  onChangeText(text: string): void;
-  onPick(addition: MealAddition): void;
+  onSearchingChange?(isSearching: boolean): void;
+  onSelect(addition: MealAddition): void;
 }
 
-const RESULTS_SHOWN = 6;
-
+/** Holds the search text itself, so that a keystroke does not re-render the rest of the form. */
 export function FoodSearch({
-  text,
-  recent,
+  prefill,
   error,
-  inputRef,
-  onPick,
-  ...input
+  onSearchingChange,
+  onSelect,
 }: FoodSearchProps): ReactElement {
-  const foods = useFoods();
-  const [hasFailed, setFailed] = useState(false);
+  const [text, setText] = useState('');
+  const [confirmation, setConfirmation] = useState('');
+  const inputRef = useRef<TextInput>(null);
   const query = useSettledText(text).trim();
-  const results = useMemo(() => {
-    const recentIds = recent.flatMap((item) => item.ingredientId ?? []);
-    return query ? foods.search(query, recentIds).slice(0, RESULTS_SHOWN) : [];
-  }, [foods, query, recent]);
+  const results = useFoodSearch(query);
+  const lengthError = FIELDS.name.safeParse(text).error?.issues[0]?.message;
 
-  const typed = FIELDS.name.safeParse(text);
-  const name = typed.data ?? '';
-  const isListed = results.some(
-    (result) => result.kind === 'food' && result.food.name.toLowerCase() === name.toLowerCase()
+  const changeText = useCallback(
+    (nextText: string) => {
+      setText(nextText);
+      setConfirmation('');
+      onSearchingChange?.(nextText.trim() !== '');
+    },
+    [onSearchingChange]
   );
 
-  function addOwnFood(): void {
-    setFailed(false);
-    foods.addOwnFood(name).then(
-      (food) => onPick({ items: [itemOf(food)] }),
-      () => setFailed(true)
-    );
-  }
+  const handleSelect = useCallback(
+    (addition: MealAddition) => {
+      onSelect(addition);
+      changeText('');
+      // The keyboard stays open for the next food, and may cover the rows just added.
+      setConfirmation(`${summariseItems(addition.items)} added below.`);
+    },
+    [changeText, onSelect]
+  );
+
+  useEffect(() => {
+    if (!prefill) return;
+    changeText(prefill.text);
+    inputRef.current?.focus();
+  }, [changeText, prefill]);
 
   return (
     <Column gap="sm">
       <SearchField
-        {...input}
         ref={inputRef}
         label="Search foods and dishes"
         value={text}
-        error={hasFailed ? SAVE_FAILED : (typed.error?.issues[0]?.message ?? error)}
+        hint={confirmation}
+        onBlur={() => setConfirmation('')}
+        error={lengthError ?? error}
+        onChangeText={changeText}
       />
-      {name !== '' && query !== '' && (
-        <Column gap="xs">
-          <FoodResults results={results} onPick={onPick} />
-          {!isListed && (
-            <ListRow
-              emblem={{ icon: 'add', tone: 'blue' }}
-              title={`Add “${name}”`}
-              subtitle="As a food of your own, kept for next time"
-              onPress={addOwnFood}
-            />
-          )}
-        </Column>
+      {text !== '' && query !== '' && !lengthError && (
+        <FoodResults query={query} results={results} onSelect={handleSelect} />
       )}
     </Column>
   );

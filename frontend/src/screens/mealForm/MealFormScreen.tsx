@@ -1,6 +1,6 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { type ReactElement, useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import { type ScrollView, type TextInput, useWindowDimensions } from 'react-native';
+import { type ReactElement, useEffect, useMemo, useRef, useState } from 'react';
+import { type ScrollView, useWindowDimensions } from 'react-native';
 
 import { Field } from '@/components/base/Field';
 import { Column } from '@/components/layout/Flex';
@@ -13,7 +13,6 @@ import { WhenField } from '@/screens/entryForm/WhenField';
 import { CaptureButtons } from '@/screens/mealPhoto/CaptureButtons';
 import { MealPhoto } from '@/screens/mealPhoto/MealPhoto';
 import { space } from '@/theme';
-import type { MealAddition } from '@/types/entries';
 
 import { FoodSearch } from './FoodSearch';
 import { MealRow } from './MealRow';
@@ -21,56 +20,41 @@ import { ownName } from './mealValues';
 import { Suggestions } from './Suggestions';
 import { type MealFormParams, useMealForm } from './useMealForm';
 
-const UNPICKED_FOOD = 'This is not in the meal yet. Pick it below, or clear the search.';
+const UNSELECTED_FOOD_MESSAGE = 'This is not in the meal yet. Pick it below, or clear the search.';
 
 export function MealFormScreen({
   route: { params },
 }: StaticScreenProps<MealFormParams>): ReactElement {
-  const meal = useMealForm(params);
-  const { editor, control, items, add } = meal;
-  const latest = useLatest('meal');
+  const form = useMealForm(params);
+  const { editor, control, items } = form;
+  const latestMeals = useLatest('meal');
   const hour = hourOfDay(editor.time.resolve());
-  const [meals, recent] = useMemo(
-    () => [usualMeals(latest, hour), usualItems(latest, hour)],
-    [latest, hour]
-  );
+  const suggestedMeals = useMemo(() => usualMeals(latestMeals, hour), [latestMeals, hour]);
+  const suggestedItems = useMemo(() => usualItems(latestMeals, hour), [latestMeals, hour]);
 
-  const [search, setSearch] = useState({ text: '', blockedSave: false });
-  const isSearching = search.text.trim() !== '';
-  const searchInput = useRef<TextInput>(null);
-  const scroll = useRef<ScrollView>(null);
-  const searchTop = useRef(0);
+  const [isSearching, setSearching] = useState(false);
+  const [isSaveBlocked, setSaveBlocked] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
+  const searchOffsetY = useRef(0);
   const { height } = useWindowDimensions();
 
+  // Scrolls the search field to the top, so that the keyboard does not cover its results.
   useEffect(() => {
-    if (!params.search) return;
-    setSearch({ text: params.search.text, blockedSave: false });
-    searchInput.current?.focus();
-  }, [params.search]);
-
-  // Lifts the search field to the top, so that its results are not under the keyboard.
-  useEffect(() => {
-    if (isSearching) scroll.current?.scrollTo({ y: searchTop.current - space.sm });
+    if (isSearching) scrollRef.current?.scrollTo({ y: searchOffsetY.current - space.sm });
+    else setSaveBlocked(false);
   }, [isSearching]);
 
-  const pick = useCallback(
-    (addition: MealAddition) => {
-      add(addition);
-      setSearch({ text: '', blockedSave: false });
-    },
-    [add]
-  );
-  // Saving over a food that was typed but never picked would silently drop it.
-  const save = isSearching ? () => setSearch({ ...search, blockedSave: true }) : editor.save;
+  // Saving with search text pending would silently drop the food that was typed.
+  const save = isSearching ? () => setSaveBlocked(true) : editor.save;
 
   return (
     <EntryPage
       kind="meal"
       editor={{ ...editor, save }}
-      hasTypedWork={meal.isDirty || isSearching}
-      scrollRef={scroll}
+      hasTypedWork={form.isDirty || isSearching}
+      scrollRef={scrollRef}
     >
-      {meal.photo && <MealPhoto {...meal.photo} onRemove={meal.removePhoto} />}
+      {form.photo && <MealPhoto {...form.photo} onRemove={form.removePhoto} />}
       <BoundTextField
         control={control}
         name="name"
@@ -79,44 +63,43 @@ export function MealFormScreen({
       />
       <WhenField time={editor.time} />
       <Column
-        onLayout={(event) => (searchTop.current = event.nativeEvent.layout.y)}
+        onLayout={(event) => (searchOffsetY.current = event.nativeEvent.layout.y)}
         style={isSearching && { minHeight: height / 2 }}
       >
-        <Field label="Ingredients" error={meal.itemsError}>
+        <Field label="Ingredients" error={form.itemsError}>
           <FoodSearch
-            text={search.text}
-            recent={recent}
-            error={search.blockedSave ? UNPICKED_FOOD : undefined}
-            inputRef={searchInput}
-            onChangeText={(text) => setSearch({ text, blockedSave: false })}
-            onPick={pick}
+            prefill={params.search}
+            error={isSaveBlocked ? UNSELECTED_FOOD_MESSAGE : undefined}
+            onSearchingChange={setSearching}
+            onSelect={form.add}
           />
           {!isSearching && <CaptureButtons />}
         </Field>
         <Column style={isSearching && { display: 'none' }}>
           {editor.isNew && (
             <Suggestions
-              meals={meals}
-              recent={recent}
+              recentMeals={suggestedMeals}
+              recentItems={suggestedItems}
               items={items}
-              onAdd={add}
-              onRemove={meal.removeItem}
+              onAdd={form.add}
+              onRemove={form.removeItem}
             />
           )}
-          {meal.rowKeys.map((key, index) => {
-            const item = items[index];
-            return (
-              item && (
+          <Column gap="sm">
+            {form.rowKeys.map((key, index) => {
+              const item = items[index];
+              if (!item) return null;
+              return (
                 <MealRow
                   key={key}
                   control={control}
                   index={index}
                   item={item}
-                  onRemove={meal.removeItem}
+                  onRemove={form.removeItem}
                 />
-              )
-            );
-          })}
+              );
+            })}
+          </Column>
         </Column>
       </Column>
     </EntryPage>

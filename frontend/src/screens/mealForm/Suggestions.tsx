@@ -11,50 +11,55 @@ import type { Meal, MealAddition, MealItem } from '@/types/entries';
 import { repeatOf } from './mealValues';
 
 interface SuggestionsProps {
-  meals: Meal[];
-  recent: MealItem[];
-  /** What the meal holds already. */
+  recentMeals: Meal[];
+  recentItems: MealItem[];
+  /** The items already in the form. */
   items: MealItem[];
   onAdd(addition: MealAddition): void;
   onRemove(index: number): void;
 }
 
-const FOODS_SHOWN = 8;
-const MEALS_SHOWN = 12;
+const MAX_FOOD_COUNT = 8;
+const MAX_MEAL_COUNT = 12;
 
 export function Suggestions({
-  meals,
-  recent,
+  recentMeals,
+  recentItems,
   items,
   onAdd,
   onRemove,
 }: SuggestionsProps): ReactElement {
-  const keys = items.map(ingredientKey);
+  const suggestedItems = recentItems.slice(0, MAX_FOOD_COUNT);
+  const suggestedKeys = suggestedItems.map(ingredientKey);
+  const itemKeys = items.map(ingredientKey);
   const isEmpty = items.length === 0;
+  // The chips keep their positions while they are the only source of items. After that they
+  // collapse into one line, which leaves room for the item rows.
+  const isCollapsed = itemKeys.some((key) => !suggestedKeys.includes(key));
+
+  const foodChips = suggestedItems.map((item) => {
+    const index = itemKeys.indexOf(ingredientKey(item));
+    return (
+      <Chip
+        key={ingredientKey(item)}
+        role="checkbox"
+        label={item.label}
+        checked={index >= 0}
+        onPress={() => (index >= 0 ? onRemove(index) : onAdd({ items: [item] }))}
+      />
+    );
+  });
   return (
     <>
-      {recent.length > 0 && (
+      {foodChips.length > 0 && (
         <Field label="Recent foods">
-          <Row wrap>
-            {recent.slice(0, FOODS_SHOWN).map((item) => {
-              const index = keys.indexOf(ingredientKey(item));
-              return (
-                <Chip
-                  key={ingredientKey(item)}
-                  role="checkbox"
-                  label={item.label}
-                  checked={index >= 0}
-                  onPress={() => (index >= 0 ? onRemove(index) : onAdd({ items: [item] }))}
-                />
-              );
-            })}
-          </Row>
+          {isCollapsed ? <Rail>{foodChips}</Rail> : <Row wrap>{foodChips}</Row>}
         </Field>
       )}
-      {isEmpty && meals.length > 0 && (
+      {isEmpty && recentMeals.length > 0 && (
         <Field label="Or start from an earlier meal">
           <Rail>
-            {meals.slice(0, MEALS_SHOWN).map((meal) => (
+            {recentMeals.slice(0, MAX_MEAL_COUNT).map((meal) => (
               <Chip
                 key={meal.id}
                 icon="repeat"
@@ -66,7 +71,7 @@ export function Suggestions({
           </Rail>
         </Field>
       )}
-      {isEmpty && meals.length === 0 && (
+      {isEmpty && recentMeals.length === 0 && (
         <Notice
           icon="bulb-outline"
           tone="neutral"

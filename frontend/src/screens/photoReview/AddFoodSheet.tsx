@@ -1,5 +1,4 @@
-import { type ReactElement, useState } from 'react';
-import type { TextInput } from 'react-native';
+import type { ReactElement } from 'react';
 
 import { Sheet } from '@/components/base/Sheet';
 import { FoodSearch } from '@/screens/mealForm/FoodSearch';
@@ -10,22 +9,14 @@ interface AddFoodSheetProps {
   onClose(): void;
 }
 
-const NO_RECENT_FOODS: MealItem[] = [];
-
-function focusInput(input: TextInput | null): void {
-  input?.focus();
-}
+const EMPTY_PREFILL = { text: '' };
 
 export function AddFoodSheet({ onPick, onClose }: AddFoodSheetProps): ReactElement {
-  const [text, setText] = useState('');
   return (
     <Sheet title="Add a food" onClose={onClose}>
       <FoodSearch
-        text={text}
-        recent={NO_RECENT_FOODS}
-        inputRef={focusInput}
-        onChangeText={setText}
-        onPick={({ items }) => {
+        prefill={EMPTY_PREFILL}
+        onSelect={({ items }) => {
           onPick(items);
           onClose();
         }}

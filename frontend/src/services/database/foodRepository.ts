@@ -5,7 +5,7 @@ import { selectJson } from './selectJson';
 
 type TableName = 'foods' | 'dishes' | 'own_foods';
 
-/** In the order that they were added. */
+/** Returns the parsed `body` of every row, in insertion order. */
 function selectBodies<Body>(sql: Sql, table: TableName): Promise<Body[]> {
   return selectJson(
     sql,
@@ -19,25 +19,37 @@ function insertBodies(sql: Sql, table: TableName, bodies: { id: string }[]): Pro
   ]);
 }
 
-/** The seeded table, if it is of this edition. */
-export async function selectFoodTable(sql: Sql, edition: string): Promise<FoodTable | undefined> {
-  const seeded = await sql.all('SELECT 1 FROM food_table_edition WHERE edition = ?', [edition]);
-  if (seeded.length === 0) return undefined;
+/** Returns the seeded table, or undefined when it was not seeded with this `checksum`. */
+export async function selectFoodTable(sql: Sql, checksum: string): Promise<FoodTable | undefined> {
+  const rows = await sql.all('SELECT 1 FROM food_table_checksum WHERE checksum = ?', [checksum]);
+  if (rows.length === 0) return undefined;
   return { foods: await selectBodies(sql, 'foods'), dishes: await selectBodies(sql, 'dishes') };
 }
 
-export async function replaceFoodTable(sql: Sql, edition: string, table: FoodTable): Promise<void> {
+export async function replaceFoodTable(
+  sql: Sql,
+  checksum: string,
+  table: FoodTable
+): Promise<void> {
   await sql.exec('DELETE FROM foods; DELETE FROM dishes');
   await insertBodies(sql, 'foods', table.foods);
   await insertBodies(sql, 'dishes', table.dishes);
-  await sql.run('REPLACE INTO food_table_edition VALUES (1, ?)', [edition]);
+  await sql.run('REPLACE INTO food_table_checksum VALUES (1, ?)', [checksum]);
 }
 
 export function selectOwnFoods(sql: Sql): Promise<Food[]> {
   return selectBodies(sql, 'own_foods');
 }
 
-/** Adds the foods that are not stored yet, and leaves the others as they are. */
+/** Ignores each food whose id is already stored. */
 export function insertOwnFoods(sql: Sql, foods: Food[]): Promise<void> {
   return insertBodies(sql, 'own_foods', foods);
+}
+
+export function upsertOwnFood(sql: Sql, food: Food): Promise<void> {
+  return sql.run('REPLACE INTO own_foods VALUES (?, ?)', [food.id, JSON.stringify(food)]);
+}
+
+export function deleteOwnFood(sql: Sql, id: string): Promise<void> {
+  return sql.run('DELETE FROM own_foods WHERE id = ?', [id]);
 }
