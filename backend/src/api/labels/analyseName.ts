@@ -14,6 +14,8 @@ export interface NameAnalysis {
   sources: Term[];
   /** The families that are neutralised in the ingredient's parts. */
   neutralisedInParts: SourceFamily[];
+  /** True for "gluten-free" or "no onion", which name no ingredient. */
+  isNegationOnly: boolean;
 }
 
 const GRAMMAR_ROLES = new Set<TermRole | undefined>(['ignored', 'and', 'from', 'without', 'free']);
@@ -87,11 +89,14 @@ export function analyseName(ingredient: ListedIngredient, languages: Language[])
   const matches = matchTerms(words);
   const matchedTerms = matches.filter((term) => term !== undefined);
   const terms = removeOverriddenTerms(removeNegatedTerms(matchedTerms));
+  const ingredientTerms = terms.filter(({ role }) => !GRAMMAR_ROLES.has(role));
   const headTerm = findHeadTerm(matches);
+  const isNegation = matches[0]?.role === 'without' || matches.at(-1)?.role === 'free';
   return {
     englishName: words.join(' '),
-    terms: terms.filter(({ role }) => !GRAMMAR_ROLES.has(role)),
+    terms: ingredientTerms,
     sources: findSources(terms),
     neutralisedInParts: headTerm?.neutralises ?? headTerm?.neutralisesParts ?? [],
+    isNegationOnly: isNegation && ingredientTerms.length === 0,
   };
 }

@@ -1,12 +1,11 @@
 import type { FodmapGroup } from '@tumwell/common/fodmap';
 import { getFoodLevel } from '@tumwell/common/foods/level';
-import { findFoodByName } from '@tumwell/common/foods/table';
 import type { Food } from '@tumwell/common/foods/types';
 import type { ProductIngredient } from '@tumwell/common/wire';
 
 import { type Claims, isExcludedByClaims } from './claims';
 import type { AnalysedIngredient } from './flattenIngredients';
-import { sortUniqueGroups } from './groups';
+import { findTableFood, sortUniqueGroups } from '../foods';
 import { stripMarkup } from './labelText';
 import type { Term } from './terms';
 
@@ -25,16 +24,22 @@ function formatLabel({ text, englishName }: AnalysedIngredient): string {
 }
 
 function findTermFood(term: Term): Food | undefined {
-  return findFoodByName(term.foodName ?? term.name);
+  return findTableFood(term.foodName ?? term.name);
 }
 
 function findFood({ englishName, terms }: AnalysedIngredient, sources: Term[]): Food | undefined {
-  if (sources.length > 0)
-    return sources.map(findTermFood).find(Boolean) ?? findFoodByName(englishName);
+  if (sources.length > 0) {
+    return sources.map(findTermFood).find(Boolean) ?? findTableFood(englishName);
+  }
 
   const soleTerm = terms.length === 1 ? terms[0] : undefined;
+  if (soleTerm?.name === englishName) {
+    // On a label, a bare "cereal" or "chocolate" is not the food that has that alias.
+    if (soleTerm.role === 'heading') return undefined;
+    if (soleTerm.foodName && !soleTerm.groups) return findTermFood(soleTerm);
+  }
   const soleTermFood = soleTerm && !soleTerm.role ? findTermFood(soleTerm) : undefined;
-  const food = findFoodByName(englishName) ?? soleTermFood;
+  const food = findTableFood(englishName) ?? soleTermFood;
   // The app rates an item by its food, so the milk in a cheese must not get the id of milk.
   const neutralisedGroups = terms.flatMap(({ groups }) => groups ?? []);
   return food?.groups.some((group) => neutralisedGroups.includes(group)) ? undefined : food;
@@ -63,18 +68,27 @@ function isKnown({ terms }: AnalysedIngredient, food?: Food): boolean {
   return food !== undefined && getFoodLevel(food) !== 'unknown';
 }
 
+/** The app marks gluten by food, so gluten-free oats must not get the id of ordinary oats. */
+function getIngredientId(food: Food | undefined, hasGluten: boolean): string | undefined {
+  if (!hasGluten && food?.tags.includes('gluten')) {
+    return findTableFood(`gluten-free ${food.name}`)?.id;
+  }
+  return food?.id;
+}
+
 export function buildProductIngredient(
   ingredient: AnalysedIngredient,
   claims: Claims
 ): ProductIngredient {
   const sources = ingredient.sources.filter((source) => !isExcludedByClaims(source, claims));
   const food = findFood(ingredient, sources);
+  const hasGluten = containsGluten(ingredient, claims, food);
   return {
     label: formatLabel(ingredient),
     known: isKnown(ingredient, food),
     groups: sortUniqueGroups(getGroups(ingredient, sources, food)),
-    gluten: containsGluten(ingredient, claims, food),
+    gluten: hasGluten,
     percent: ingredient.percent,
-    ingredientId: food?.id,
+    ingredientId: getIngredientId(food, hasGluten),
   };
 }

@@ -5,9 +5,9 @@ import { analyseName } from './analyseName';
 import { buildProductIngredient } from './buildProductIngredient';
 import { type Claims, detectClaims } from './claims';
 import { flattenIngredients, type ListContext } from './flattenIngredients';
-import { sortUniqueGroups } from './groups';
+import { sortUniqueGroups } from '../foods';
+import { detectLanguages } from './detectLanguages';
 import { type LabelSections, splitLabelText } from './labelText';
-import { detectLanguages } from './languages';
 import { parseIngredientText } from './parseIngredientText';
 import { splitWords } from './words';
 

@@ -55,6 +55,19 @@ function isReplacedByParts(ingredient: AnalysedIngredient, parts: AnalysedIngred
   return foodCount >= 2 && ingredient.neutralisedInParts.length === 0;
 }
 
+function applyQualifiers(
+  ingredient: AnalysedIngredient,
+  parts: AnalysedIngredient[]
+): AnalysedIngredient {
+  const neutralisedFamilies = parts
+    .filter((part) => !isFood(part))
+    .flatMap(({ terms }) => terms)
+    .filter(({ role }) => role === 'qualifier')
+    .flatMap(({ neutralises }) => neutralises ?? []);
+  const sources = ingredient.sources.filter((source) => !isInFamilies(source, neutralisedFamilies));
+  return { ...ingredient, sources };
+}
+
 /** Returns `parts` alone, or `ingredient` followed by the parts that contribute a new source. */
 function mergeWithParts(
   ingredient: AnalysedIngredient,
@@ -95,7 +108,7 @@ export function flattenIngredients(
       hasGluten: sibling.terms.some(({ gluten }) => gluten),
     };
     if (parts.length === 0) {
-      result.push(ingredient);
+      if (!ingredient.isNegationOnly) result.push(ingredient);
       continue;
     }
     const flattenedParts = flattenIngredients(parts, {
@@ -104,7 +117,7 @@ export function flattenIngredients(
       percent: estimatedPercent,
       neutralisedFamilies: [...neutralisedFamilies, ...ingredient.neutralisedInParts],
     });
-    result.push(...mergeWithParts(ingredient, flattenedParts));
+    result.push(...mergeWithParts(applyQualifiers(ingredient, flattenedParts), flattenedParts));
   }
   return result;
 }

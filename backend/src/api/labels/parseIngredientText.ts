@@ -12,11 +12,14 @@ export const MAX_NESTING_DEPTH = 8;
 const PUNCTUATION = /([()[\]{}:]|[,;•·|\n]|\.(?!\d)| [-–—] )/;
 const PERCENTAGE = /(?<![\d.])(\d{1,3}(?:\.\d{1,4})?) ?%/;
 const DECIMAL_COMMA = /(?<=\d),(?=\d{1,4} ?%)/g;
+/** The US phrase "contains 2% or less of", which introduces the minor ingredients. */
+const MINOR_INGREDIENTS_PREFIX =
+  /(?:contains )?(?:less than [\d.]{1,4} ?%|[\d.]{1,4} ?% or less) of(?: each of)?(?: the following)?:?/gi;
 const OPENING_BRACKETS = new Set(['(', '[', '{']);
 const CLOSING_BRACKETS = new Set([')', ']', '}']);
 
 function splitTokens(text: string): string[] {
-  let normalisedText = text.replace(DECIMAL_COMMA, '.');
+  let normalisedText = text.replace(DECIMAL_COMMA, '.').replace(MINOR_INGREDIENTS_PREFIX, ',');
   // In a list that has commas or semicolons, a line break is word wrap and not a separator.
   if (/[,;]/.test(normalisedText)) normalisedText = normalisedText.replace(/\s+/g, ' ');
   return normalisedText.split(PUNCTUATION).filter((token) => token === '\n' || token.trim());

@@ -33,7 +33,7 @@ function expandRule({ names, unlessPrecededBy, ...rule }: TermRule): Term[] {
 }
 
 /** The key ignores word order, so "flour, wheat" and "wheat flour" are the same term. */
-export function getTermKey(words: string[]): string {
+function getTermKey(words: string[]): string {
   return [...words].sort().join(' ');
 }
 

@@ -10,7 +10,7 @@ const CONNECTIVES = new Set(['and', 'with', 'in', 'from']);
 const LINKING_LETTERS = /^e?[ns](?=..)/;
 
 /** "sojaol" gives "soy oil". A stem under `MIN_STEM_LENGTH` matches only as the word's suffix. */
-function translateCompound(word: string, { dictionary }: Language): string | undefined {
+export function translateCompound(word: string, { dictionary }: Language): string | undefined {
   const segments = splitByLongestMatch(word.length, MAX_STEM_LENGTH, (start, end) =>
     end - start >= MIN_STEM_LENGTH ? dictionary.get(word.slice(start, end)) : undefined
   );

@@ -3,7 +3,9 @@ import type { FodmapGroup } from '@tumwell/common/fodmap';
 /** FODMAP sources that the same processes neutralise. A `potent` source counts even as a trace. */
 export type SourceFamily = 'potent' | 'grain' | 'soy' | 'milk' | 'other';
 
-export type TermRole = 'additive' | 'heading' | 'ignored' | 'and' | 'from' | 'without' | 'free';
+/** A `qualifier` in brackets applies to the parent ingredient: "leek (green part)". */
+export type TermRole =
+  'additive' | 'heading' | 'qualifier' | 'ignored' | 'and' | 'from' | 'without' | 'free';
 
 /** One row of a term table. */
 export interface TermRule {

@@ -14,7 +14,7 @@ import type { Model } from '../ports';
 import { chatPrompt, reportPrompt } from '../prompts/diary';
 import { mealPrompt } from '../prompts/meal';
 import { askModel } from '../services/askModel';
-import { readMealReply } from '../services/mealAnalysis';
+import { buildMealAnalysis } from '../services/mealAnalysis';
 
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
 
@@ -40,7 +40,7 @@ export function addAssistantRoutes(app: FastifyInstance, model: Model): void {
     '/analyze-meal',
     { bodyLimit: API_LIMITS.photoBytes },
     async ({ body }, reply): Promise<MealAnalysis> =>
-      readMealReply(await askModel(model, mealPrompt(jpegOf(body)), callerLeft(reply)))
+      buildMealAnalysis(await askModel(model, mealPrompt(jpegOf(body)), callerLeft(reply)))
   );
 
   app.post('/chat', async ({ body }, reply): Promise<ChatAnswer> => {

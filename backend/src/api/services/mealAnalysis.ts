@@ -1,15 +1,15 @@
-import { FODMAP_GROUPS } from '@tumwell/common/fodmap';
 import { getFoodLevel } from '@tumwell/common/foods/level';
-import { findFoodByName } from '@tumwell/common/foods/table';
 import type { MealAnalysis } from '@tumwell/common/wire';
 
 import { ApiError } from '../errors';
+import { findTableFood, sortUniqueGroups } from '../foods';
 import { type MealReply, mealReplySchema } from '../prompts/meal';
 
-type Item = MealAnalysis['items'][number];
+type ReplyItem = MealReply['items'][number];
+type AnalysisItem = MealAnalysis['items'][number];
 
-function parseReply(reply: string): MealReply {
-  // A server that ignores the schema lets the model wrap its object in a code fence.
+function parseMealReply(reply: string): MealReply {
+  // A server that ignores `response_format` lets the model wrap the object in a code fence.
   const json = reply.slice(reply.indexOf('{'), reply.lastIndexOf('}') + 1);
   try {
     return mealReplySchema.parse(JSON.parse(json));
@@ -18,17 +18,20 @@ function parseReply(reply: string): MealReply {
   }
 }
 
-/** The model's word on FODMAPs is taken only for a food that our table lacks. */
-function rated(seen: MealReply['items'][number]): Item {
-  const food = findFoodByName(seen.label);
-  if (food) {
-    const level = getFoodLevel(food, seen.grams);
-    return { ...seen, ingredientId: food.id, label: food.name, fodmapGroups: food.groups, level };
-  }
-  return { ...seen, fodmapGroups: FODMAP_GROUPS.filter((one) => seen.fodmapGroups.includes(one)) };
+/** Keeps the model's `fodmapGroups` and `level` only when the food table lacks `item.label`. */
+function rateItem(item: ReplyItem): AnalysisItem {
+  const food = findTableFood(item.label);
+  if (!food) return { ...item, fodmapGroups: sortUniqueGroups(item.fodmapGroups) };
+  return {
+    ingredientId: food.id,
+    label: food.name,
+    grams: item.grams,
+    fodmapGroups: food.groups,
+    level: getFoodLevel(food, item.grams),
+  };
 }
 
-export function readMealReply(reply: string): MealAnalysis {
-  const meal = parseReply(reply);
-  return { ...meal, items: meal.items.map(rated) };
+export function buildMealAnalysis(reply: string): MealAnalysis {
+  const meal = parseMealReply(reply);
+  return { ...meal, items: meal.items.map(rateItem) };
 }

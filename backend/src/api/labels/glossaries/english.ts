@@ -5,7 +5,8 @@ export const ENGLISH: Glossary = {
   codes: ['en'],
   stopWords: 'of, the, a, an, s, organic',
   advisoryPrefixes: `may contain, may also contain, can contain, might contain, may be present, traces,
-    trace of, trace amounts, possible traces, allergy advice, allergy information, allergen,
+    trace of, trace amounts, possible traces, allergy advice, allergy information, allergens,
+    allergen advice, allergen info, allergen statement, allergen warning,
     for allergens, free from, contains no, does not contain, not suitable, suitable for, made in a,
     produced in a, processed in a, manufactured in, manufactured on, packed in a, packaged in a,
     prepared in a, made on, processed on, produced on, best before, serving suggestion`,
@@ -32,5 +33,5 @@ export const ENGLISH: Glossary = {
     colour = color, colouring, coloring; colouring food = colouring food, coloring food;
     stabiliser = stabilizer; sulphite = sulfite, metabisulphite, metabisulfite; sulphate = sulfate;
     glycerol = glycerin, glycerine; thiamin = thiamine; lecithin = lecithine;
-    xylitol = birch sugar`,
+    xylitol = birch sugar; green top = green part; green top from = green top of, green part of`,
 };

@@ -51,5 +51,5 @@ export const FRENCH: Glossary = {
     emulsifier = émulsifiant; colour = colorant, colorante; preservative = conservateur;
     thickener = épaississant, gélifiant; stabiliser = stabilisant; antioxidant = antioxydant;
     sweetener = édulcorant; vitamin = vitamine; baking powder = poudre à lever;
-    filling = garniture, fourrage, farce; mix = mélange; stock = bouillon`,
+    filling = garniture, fourrage, farce; mix = mélange; stock = bouillon; treatment = traitement`,
 };

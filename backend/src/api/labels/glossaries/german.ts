@@ -40,7 +40,7 @@ export const GERMAN: Glossary = {
     egg = ei, eier, eigelb, vollei; yeast = hefe; cocoa = kakao; chocolate = schokolade;
     coffee = kaffee; vanilla = vanille; sunflower = sonnenblume; rapeseed = raps; palm = palm;
     olive = olive; linseed = leinsamen, leinsaat; sesame = sesam; carob = johannisbrot; guar = guar;
-    mustard = senf; tomato = tomate; carrot = karotte, möhre; pepper = pfeffer, paprika;
+    mustard = senf; tomato = tomate; carrot = karotte, möhre; pepper = pfeffer; paprika = paprika;
     cucumber = gurke; pumpkin = kürbis; lemon = zitrone; orange = orange; strawberry = erdbeer;
     raspberry = himbeer; banana = banane; spice = gewürz; herb = kräuter; meat = fleisch;
     pork = schwein, speck; ham = schinken; beef = rind; chicken = hähnchen, hühner; turkey = pute;
@@ -48,5 +48,6 @@ export const GERMAN: Glossary = {
     colour = farbstoff, färbend; preservative = konservierung; stabiliser = stabilisator;
     thickener = verdickungsmittel, geliermittel; antioxidant = antioxidationsmittel;
     sweetener = süßungsmittel; baking powder = backtriebmittel; filling = füllung, creme;
-    mix = mischung, zubereitung; ingredient = zutaten`,
+    mix = mischung, zubereitung; ingredient = zutaten; grass = gras; fermented = milchsauer;
+    flour treatment = mehlbehandlung`,
 };

@@ -16,7 +16,7 @@ export const SCANDINAVIAN: Glossary = {
     cream = grädde, fløte, fløde; butter = smör; cheese = ost; whey = vassle, myse, valle;
     yogurt = yoghurt; rennet = löpe, løbe; lactose = laktos; lactase = laktas; culture = kultur;
     powder = pulver; garlic = vitlök, hvitløk, hvidløg; leek = purjolök, purre, porre;
-    onion = lök, løg, lökpulver, løgpulver, rödlök; mushroom = champinjon, sjampinjong;
+    onion = lök, løg, lökpulver, løgpulver, rödlök; mushroom = champinjon, sjampinjong, svamp;
     chickpea = kikärt, kikert, kikært; lentil = linser; pea = ärtor, erter, ærter;
     bean = bönor, bønner; soy = soja, soya; cashew = cashew; almond = mandel, mandler;
     coconut = kokos; apple = äpple, äppel, eple, æble; pear = päron, pære; apricot = aprikos, abrikos;
@@ -27,5 +27,8 @@ export const SCANDINAVIAN: Glossary = {
     water = vatten, vann, vand; salt = salt; egg = ägg, æg; yeast = jäst, gjær, gær; cocoa = kakao;
     rapeseed = raps; potato = potatis, potet, kartof; tomato = tomat; pepper = peppar, peber;
     spice = krydd; meat = kött, kjøtt, kød; emulsifier = emulgeringsmedel, emulgator;
+    pineapple = ananas; banana = banan; lemon = citron, sitron; orange = apelsin, appelsin;
+    cauliflower = blomkål; olive = oliv; carrot = morot, morötter, gulrot, gulerod;
+    strawberry = jordgubb, jordbær; peach = persika, fersken; plum = plommon, plomme;
     preservative = konservering; ingredient = ingredienser`,
 };

@@ -16,7 +16,8 @@ export const SPANISH: Glossary = {
     onion = cebolla; shallot = chalota; leek = puerro; artichoke = alcachofa; chicory = achicoria;
     inulin = inulina; oligofructose = oligofructosa, fructooligosacárido; beetroot = remolacha;
     asparagus = espárrago; cauliflower = coliflor; mushroom = champiñón, champiñones, seta;
-    celery = apio; chickpea = garbanzo; lentil = lenteja; pea = guisante; green bean = judía verde;
+    celery = apio; chickpea = garbanzo; lentil = lenteja; pea = guisante, chícharo, arveja;
+    green bean = judía verde, ejote; pineapple = piña; orange = naranja; strawberry = fresa;
     bean = alubia, judía, frijol, frijoles, haba; soy = soja, soya, haba de soja; cashew = anacardo;
     pistachio = pistacho; almond = almendra; hazelnut = avellana; peanut = cacahuete; coconut = coco;
     apple = manzana; pear = pera; cherry = cereza; watermelon = sandía; apricot = albaricoque;

@@ -1,8 +1,8 @@
 import type { TermRule } from '../types';
 
-const NON_DAIRY_MODIFIERS = `coconut, almond, oat, soy, rice, cashew, hazelnut, peanut, pistachio, nut, hemp,
-  pea, sesame, chestnut, cocoa, plant, vegetable, vegan, balsamic, vinegar, wheat, spelt, corn,
-  barley, prune`;
+const NON_DAIRY_MODIFIERS = `coconut, almond, oat, soy, rice, cashew, hazelnut, peanut, pistachio,
+  nut, hemp, pea, sesame, chestnut, cocoa, plant, vegetable, vegan, balsamic, vinegar, wheat, spelt,
+  corn, barley, prune`;
 
 export const DAIRY: TermRule[] = [
   {
@@ -24,11 +24,17 @@ export const DAIRY: TermRule[] = [
   },
   {
     groups: ['lactose'],
-    names: `buttermilk, condensed milk, evaporated milk, sour cream, creme fraiche, custard,
-      bechamel, dulce de leche, milk chocolate, white chocolate, ricotta, mascarpone, quark, skyr,
-      cottage cheese, cream cheese, soft cheese, fresh cheese, soft white cheese, fromage frais,
-      fromage blanc`,
+    names: `buttermilk, condensed milk, evaporated milk, sour cream, custard, dulce de leche,
+      milk chocolate, white chocolate, ricotta, mascarpone, quark, skyr, cottage cheese,
+      cream cheese, soft cheese`,
   },
+  {
+    groups: ['lactose'],
+    foodName: 'fromage frais',
+    names: 'fromage frais, fromage blanc, fresh cheese, soft white cheese',
+  },
+  { groups: ['lactose'], foodName: 'crème fraîche', names: 'creme fraiche' },
+  { groups: ['lactose'], foodName: 'milk', names: 'bechamel' },
   // Draining the whey and ripening remove almost all of the lactose.
   {
     neutralises: ['milk'],

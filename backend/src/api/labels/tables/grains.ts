@@ -14,7 +14,8 @@ const GLUTEN_GRAIN = {
 } satisfies Partial<TermRule>;
 
 export const GRAINS: TermRule[] = [
-  { ...GLUTEN_GRAIN, names: 'wheat, rye, barley, spelt, bulgur, freekeh, malted barley' },
+  { ...GLUTEN_GRAIN, names: 'wheat, rye, barley, spelt, bulgur, freekeh' },
+  { ...GLUTEN_GRAIN, foodName: 'barley', names: 'malted barley' },
   {
     ...GLUTEN_GRAIN,
     foodName: 'wheat',
@@ -42,5 +43,6 @@ export const GRAINS: TermRule[] = [
       barley extract, malt vinegar, barley malt vinegar`,
   },
   { gluten: true, names: 'gluten, seitan, beer, ale, lager, stout', neutralisesParts: ['grain'] },
-  { gluten: true, names: 'wheat gluten, wheat fibre' },
+  { gluten: true, names: 'wheat gluten, wheat fibre, spelt sourdough' },
+  { gluten: true, names: 'sourdough', unlessPrecededBy: NON_WHEAT_STARCHES },
 ];

@@ -12,15 +12,18 @@ export const LOW_FODMAP: TermRule[] = [
       infused with garlic, oyster mushroom, black currant, red currant, grape sugar, grape seed,
       apricot kernel, mango kernel, pea fibre, soy fibre, apple fibre, apple extract, sugar beetroot,
       cider vinegar, apple cider vinegar, milk thistle, hydrolysed soy protein, soy protein isolate,
-      hydrogenated soy, soy and rapeseed, soy and sunflower, soy and cottonseed, soy and palm`,
+      hydrogenated soy, soy and rapeseed, soy and sunflower, soy and cottonseed, soy and palm,
+      spring onion green, leek green`,
   },
+  { foodName: 'dark chocolate', names: 'chocolate, dark chocolate' },
+  { foodName: 'polenta', names: 'corn, polenta' },
   {
     names: `water, salt, brine, sugar, sucrose, maltose, caramel, molasses, treacle, maple, stevia,
-      cocoa, chocolate, dark chocolate, coffee, tea, matcha, rooibos, yeast, sourdough, gelatine,
+      cocoa, coffee, tea, matcha, rooibos, yeast, gelatine, cane syrup, cane juice, palm kernel,
       wine, rum, whisky, vodka, liqueur, kirsch, cognac, mirin, hop, balsamic, mustard, mayonnaise`,
   },
   {
-    names: `rice, corn, popcorn, polenta, buckwheat, quinoa, millet, sorghum, teff, amaranth, tapioca,
+    names: `rice, popcorn, buckwheat, quinoa, millet, sorghum, teff, amaranth, tapioca,
       cassava, arrowroot, konjac, psyllium, peanut, walnut, pecan, macadamia, brazil nut, pine nut,
       tiger nut, chestnut, coconut, sesame, tahini, sunflower, linseed, chia, hemp, poppy, rapeseed,
       palm, shea, cottonseed, safflower, olive, carob, guar, tara`,
@@ -61,7 +64,7 @@ export const LOW_FODMAP: TermRule[] = [
       polysorbate, sorbitan, maltol, monoglyceride, diglyceride, glycerol, cellulose, carrageenan,
       agar, xanthan, wax, beeswax, shellac, vanillin, caffeine, taurine, sucralose, aspartame,
       acesulfame, saccharin, steviol, erythritol, polydextrose, lactase, smoke, alum, lactobacillus,
-      streptococcus, bifidobacterium`,
+      streptococcus, bifidobacterium, flour treatment, flour improver, dough conditioner`,
   },
   // A heading is unrecognised on its own, and is replaced by its parts when it has any.
   {

@@ -12,7 +12,7 @@ export const VEGETABLES: TermRule[] = [
   { groups: ['fructans'], names: 'leek, artichoke, jerusalem artichoke, salsify' },
   { groups: ['fructans'], names: 'spring onion', minPercent: 3 },
   { groups: ['fructans'], names: 'beetroot, savoy cabbage, brussels sprout', minPercent: 15 },
-  { groups: ['fructans'], names: 'chicory', minPercent: 2 },
+  { groups: ['fructans'], foodName: 'chicory coffee', names: 'chicory', minPercent: 2 },
   { groups: ['excess fructose'], names: 'asparagus, sugar snap, sugar snap pea', minPercent: 3 },
   { groups: ['polyols'], names: 'cauliflower' },
   {
@@ -27,11 +27,9 @@ export const VEGETABLES: TermRule[] = [
 export const PULSES_AND_NUTS: TermRule[] = [
   { groups: ['GOS'], family: 'potent', names: 'galactooligosaccharide, galacto oligosaccharide' },
   { groups: ['GOS'], foodName: 'chickpea', names: 'chickpea, gram flour, besan, hummus, falafel' },
-  {
-    groups: ['GOS'],
-    names: `lentil, dal, split pea, bean, butter bean, kidney bean, black bean, broad bean,
-      cannellini, borlotti, flageolet, adzuki`,
-  },
+  { groups: ['GOS'], foodName: 'lentils', names: 'lentil, dal' },
+  { groups: ['GOS'], foodName: 'beans', names: 'bean, cannellini, borlotti, flageolet, adzuki' },
+  { groups: ['GOS'], names: 'split pea, butter bean, kidney bean, black bean, broad bean' },
   { groups: ['GOS'], family: 'soy', foodName: 'soya beans', names: 'soy', minPercent: 1 },
   { groups: ['GOS'], names: 'silken tofu' },
   { groups: ['GOS'], names: 'textured soy protein, soy protein, pea, lupin', minPercent: 3 },
@@ -47,10 +45,12 @@ export const FRUIT: TermRule[] = [
   { groups: ['excess fructose'], names: 'grape, cider', minPercent: 20 },
   { groups: ['polyols'], names: 'apricot, peach, nectarine, plum, prune, blackberry, lychee' },
   { groups: ['polyols'], foodName: 'plum', names: 'mirabelle, damson, greengage' },
-  { groups: ['fructans'], names: 'date, fig, raisin, sultana, currant, dried grape, persimmon' },
+  { groups: ['fructans'], names: 'date, sultana, currant, persimmon' },
+  { groups: ['fructans'], foodName: 'raisins', names: 'raisin, dried grape' },
+  { groups: ['fructans'], foodName: 'dried figs', names: 'fig' },
   {
     groups: ['fructans'],
-    names: 'goji, dried cranberry, pomegranate, grapefruit',
+    names: 'goji, goji berry, dried cranberry, pomegranate, grapefruit',
     minPercent: 30,
   },
   { groups: ['fructans', 'polyols'], names: 'coconut water', minPercent: 50 },

@@ -24,8 +24,9 @@ export const PROCESSES: TermRule[] = [
     names: 'emulsifier, colour, colouring food, antioxidant, enzyme, thickener, fibre',
   },
   { neutralises: ['soy'], neutralisesSiblings: 'soy', names: 'tofu, tempeh, tamari' },
-  { neutralises: ['soy', 'grain'], names: 'miso' },
-  { neutralises: ['soy', 'grain'], gluten: true, names: 'soy sauce, shoyu' },
+  { neutralises: ['soy', 'grain'], gluten: true, names: 'soy sauce, shoyu, miso' },
+  // The fructans of spring onion and leek are in the bulb.
+  { role: 'qualifier', neutralises: ['other'], names: 'green top' },
   {
     role: 'additive',
     neutralisesSiblings: 'soy',
