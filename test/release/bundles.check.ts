@@ -2,53 +2,55 @@ import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-import { expo } from './expo';
+import { ROOT_DIRECTORY, runExpoSync } from './runExpoSync';
 
-const output = mkdtempSync(join(tmpdir(), 'tumwell-bundles-'));
+const outputDirectory = mkdtempSync(join(tmpdir(), 'tumwell-bundles-'));
 
-function bundleOf(workspace: string, platform: string) {
-  const folder = join(output, workspace, '_expo/static/js', platform);
-  const files = readdirSync(folder);
-  const map = readFileSync(
-    join(
-      folder,
-      files.find((name) => name.endsWith('.map'))!
-    ),
-    'utf8'
-  );
-  const sources: string[] = JSON.parse(map).sources;
-  return { files, ours: sources.filter((source) => !source.includes('node_modules')) };
+function exportBundles(workspace: string) {
+  runExpoSync(join(ROOT_DIRECTORY, workspace), [
+    'export',
+    '--platform=ios',
+    '--platform=android',
+    '--source-maps',
+    `--output-dir=${join(outputDirectory, workspace)}`,
+  ]);
+}
+
+function listBundleFiles(workspace: string, platform: string) {
+  const directory = join(outputDirectory, workspace, '_expo/static/js', platform);
+  return readdirSync(directory).map((fileName) => join(directory, fileName));
+}
+
+function listProjectSources(workspace: string, platform: string) {
+  const sourceMapPath = listBundleFiles(workspace, platform).find((path) => path.endsWith('.map'));
+  const { sources } = JSON.parse(readFileSync(sourceMapPath, 'utf8'));
+  return sources.filter((source) => !source.includes('node_modules'));
 }
 
 beforeAll(() => {
-  for (const workspace of ['frontend', 'dev']) {
-    const platforms = ['-p', 'ios', '-p', 'android'];
-    expo(workspace, [
-      'export',
-      ...platforms,
-      '--source-maps',
-      '--output-dir',
-      join(output, workspace),
-    ]);
-  }
+  exportBundles('frontend');
+  exportBundles('dev');
 });
-afterAll(() => rmSync(output, { recursive: true }));
+afterAll(() => rmSync(outputDirectory, { recursive: true }));
 
-describe.each(['ios', 'android'])('for %s', (platform) => {
-  test('the release compiles to Hermes bytecode, with its own widget', () => {
-    const { files, ours } = bundleOf('frontend', platform);
-    expect(files).toContainEqual(expect.stringMatching(/\.hbc$/));
-    expect(ours).toContain(`/frontend/adapters/widget.${platform}.ts`);
+describe.each(['ios', 'android'])('%s', (platform) => {
+  test('the release bundle compiles to Hermes bytecode', () => {
+    expect(listBundleFiles('frontend', platform)).toContainEqual(expect.stringMatching(/\.hbc$/));
   });
 
-  test('the release holds nothing from dev/, test/ or backend/', () => {
-    const { ours } = bundleOf('frontend', platform);
-    expect(ours).toContain('/frontend/App.tsx');
-    expect(ours.filter((source) => /\/(dev|test|backend|__tests__)\//.test(source))).toEqual([]);
+  test.each(['health', 'widget'])('the release bundle includes the real %s adapter', (adapter) => {
+    const sources = listProjectSources('frontend', platform);
+    expect(sources).toContain(`/frontend/adapters/${adapter}.${platform}.ts`);
   });
 
-  test('the development build hands its stand-ins to the same app', () => {
-    expect(bundleOf('dev', platform).ours).toEqual(
+  test('the release bundle has no source from dev/, test/ or backend/', () => {
+    const sources = listProjectSources('frontend', platform);
+    expect(sources).toContain('/frontend/App.tsx');
+    expect(sources.filter((source) => /\/(dev|test|backend|__tests__)\//.test(source))).toEqual([]);
+  });
+
+  test('the development bundle passes its ports to the same App', () => {
+    expect(listProjectSources('dev', platform)).toEqual(
       expect.arrayContaining(['/frontend/App.tsx', '/dev/entry/phonePorts.ts'])
     );
   });
