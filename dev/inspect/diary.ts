@@ -38,7 +38,7 @@ async function judge(file: DiaryFile, now: Moment): Promise<object> {
     loggedDays: loggedDays.length,
     scores: scoreDays(days).map(({ day, score, parts }) => ({ date: day, score, parts })),
     healthDays,
-    healthLinks: findHealthLinks(days, healthDays, today),
+    healthLinks: await runInSlices(findHealthLinks(days, healthDays, today)),
     transit: { ...transit, updatedAt: undefined },
     triggers: candidates.map((one) => ({ ...one, standsOut: one.verdict === 'standsOut' })),
     entries: additions.entries.length,

@@ -1,3 +1,4 @@
+import type { DiaryDay } from './diary';
 import type { DayKey, Moment } from './time';
 
 export const HEALTH_METRICS = ['sleep', 'steps', 'exercise', 'hr', 'hrv'] as const;
@@ -43,8 +44,13 @@ export interface HealthDay extends Record<HealthMetric, number | null> {
 export type LinkVerdict = 'clear' | 'possible' | 'none' | 'tooFewDays';
 export type LinkSide = 'lower' | 'higher';
 
-/** The days under a round value of the measure, and the days at or over it. */
-export interface LinkGroups extends Record<LinkSide, { days: number; meanLoad: number }> {
+export interface LinkGroup {
+  days: number;
+  meanLoad: number;
+}
+
+/** The paired days whose value is under `threshold`, and those at or over it. */
+export interface LinkGroups extends Record<LinkSide, LinkGroup> {
   threshold: number;
 }
 
@@ -58,6 +64,19 @@ export interface HealthLink extends Measure {
   groups: LinkGroups | null;
   /** A stronger link whose measure moves with this one. */
   sameFindingAs: Measure | null;
+}
+
+export interface HealthFinding extends HealthLink {
+  verdict: 'clear' | 'possible';
+  groups: LinkGroups;
+}
+
+/** The links and their inputs. `days` holds only symptom and stool entries. */
+export interface HealthAnalysis {
+  links: HealthLink[];
+  days: DiaryDay[];
+  healthDays: HealthDay[];
+  today: DayKey;
 }
 
 /** What is asked of a health store. Each kind has its own permission, and is read by itself. */

@@ -1,40 +1,52 @@
 import { minutesInHour } from 'date-fns/constants';
 
-import { MIN_PAIRED_DAYS } from '@/rules/health/links';
-import type { HealthBasis, HealthLink, HealthMetric, Measure } from '@/types/health';
+import type { HealthBasis, HealthMetric, Measure } from '@/types/health';
 
-import { countOf, formatNumber } from './format';
+import { countOf } from './format';
 
-const METRIC_NAMES: Record<HealthMetric, string> = {
-  sleep: 'Sleep',
-  steps: 'Steps',
-  exercise: 'Exercise',
-  hr: 'Heart rate',
-  hrv: 'Heart rate variability',
-};
-
-const BASIS_NAMES: Partial<Record<HealthBasis, string>> = {
-  inBed: 'Time in bed',
-  resting: 'Resting heart rate',
-  average: 'Average heart rate',
-};
-
-export function measureName({ metric, basis }: Measure): string {
-  return (basis && BASIS_NAMES[basis]) ?? METRIC_NAMES[metric];
+interface MeasureNames {
+  full: string;
+  short: string;
 }
 
-/** "7 h 24", "6,210 steps", "35 min", "61 bpm" or "44 ms". */
-export function formatMeasure(metric: HealthMetric, value: number): string {
-  const whole = Math.round(value);
-  if (metric === 'steps') return countOf(whole, 'step');
-  if (metric !== 'sleep')
-    return `${formatNumber(whole)} ${{ exercise: 'min', hr: 'bpm', hrv: 'ms' }[metric]}`;
-  const [hours, minutes] = [Math.floor(whole / minutesInHour), whole % minutesInHour];
+const METRIC_NAMES: Record<HealthMetric, MeasureNames> = {
+  sleep: { full: 'Sleep', short: 'Sleep' },
+  steps: { full: 'Steps', short: 'Steps' },
+  exercise: { full: 'Exercise', short: 'Exercise' },
+  hr: { full: 'Heart rate', short: 'Heart rate' },
+  hrv: { full: 'Heart rate variability', short: 'HRV' },
+};
+
+const BASIS_NAMES: Partial<Record<HealthBasis, MeasureNames>> = {
+  inBed: { full: 'Time in bed', short: 'In bed' },
+  resting: { full: 'Resting heart rate', short: 'Resting HR' },
+  average: { full: 'Average heart rate', short: 'Average HR' },
+};
+
+export function getMeasureName(
+  { metric, basis }: Measure,
+  length: keyof MeasureNames = 'full'
+): string {
+  const names = (basis && BASIS_NAMES[basis]) ?? METRIC_NAMES[metric];
+  return names[length];
+}
+
+function formatDuration(totalMinutes: number): string {
+  const hours = Math.floor(totalMinutes / minutesInHour);
+  const minutes = totalMinutes % minutesInHour;
+  if (hours === 0) return `${minutes} min`;
   return minutes === 0 ? `${hours} h` : `${hours} h ${String(minutes).padStart(2, '0')}`;
 }
 
-/** A link as one sentence, whatever its verdict. */
-export function describeLink(link: HealthLink): string {
-  if (link.verdict === 'tooFewDays') return `${link.pairedDays} of ${MIN_PAIRED_DAYS} days needed.`;
-  return `No clear link in ${countOf(link.pairedDays, 'day')}.`;
+const FORMATTERS: Record<HealthMetric, (value: number) => string> = {
+  sleep: formatDuration,
+  steps: (value) => countOf(value, 'step'),
+  exercise: (value) => `${value} min`,
+  hr: (value) => `${value} bpm`,
+  hrv: (value) => `${value} ms`,
+};
+
+/** "7 h 24", "6,210 steps", "35 min", "61 bpm" or "44 ms". */
+export function formatMeasure(metric: HealthMetric, value: number): string {
+  return FORMATTERS[metric](Math.round(value));
 }

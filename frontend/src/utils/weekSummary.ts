@@ -9,7 +9,7 @@ import type { Condition } from '@/types/settings';
 import type { DayKey } from '@/types/time';
 import { API_LIMITS } from '@tumwell/common/wire';
 
-import { formatMeasure, measureName } from './describeHealth';
+import { formatMeasure, getMeasureName } from './describeHealth';
 import { countOf, formatDay, formatTime, inSentence } from './format';
 import { joinWithinLength, quoteUserText } from './summaryText';
 
@@ -81,7 +81,7 @@ function formatDiaryLines(day: DiaryDay, maxLineLength: number): string[] {
 function formatHealthLines(day: HealthDay): string[] {
   return INCLUDED_METRICS.flatMap((metric) => {
     const value = day[metric];
-    const name = measureName({ metric, basis: day.bases[metric] });
+    const name = getMeasureName({ metric, basis: day.bases[metric] });
     return value === null ? [] : `${name}: ${formatMeasure(metric, value)}`;
   });
 }

@@ -1,21 +1,22 @@
 import { extent, quantile } from 'simple-statistics';
 
-import type { HealthDay, HealthLink, HealthMetric, Measure } from '@/types/health';
+import type { HealthDay, HealthFinding, HealthLink, HealthMetric, Measure } from '@/types/health';
 import type { DayKey } from '@/types/time';
 
 import { shiftDay } from '../days';
-import { sideOf } from './groups';
-import { measureIn } from './healthDays';
-import { buildsAllDay } from './pairs';
+import { getSide } from './groups';
+import { isPartial } from './pairs';
+import { isFinding } from './sameFinding';
 
-export const DAYS_FOR_USUAL_RANGE = 7;
+export const MIN_USUAL_RANGE_DAYS = 7;
 
+/** One measure's value on one date. */
 export interface Figure extends Measure {
   date: DayKey;
   value: number;
 }
 
-/** The middle half of the days lie from `low` to `high`. */
+/** `low` and `high` are the first and third quartiles. */
 export interface UsualRange {
   min: number;
   low: number;
@@ -23,38 +24,46 @@ export interface UsualRange {
   max: number;
 }
 
-export function figuresOf(healthDays: HealthDay[], metric: HealthMetric): Figure[] {
-  const measure = measureIn(healthDays, metric);
-  return healthDays.flatMap(({ date, [metric]: value }) =>
-    value === null ? [] : { ...measure, date, value }
-  );
+/** A finding, with the figure that puts a day on its `worseWhen` side. */
+export interface ActiveLink {
+  link: HealthFinding;
+  figure: Figure;
 }
 
-export function isUnfinished(figure: Figure, today: DayKey): boolean {
-  return figure.date >= today && buildsAllDay(figure);
+export function getFigures(healthDays: HealthDay[], metric: HealthMetric): Figure[] {
+  return healthDays.flatMap((day) => {
+    const value = day[metric];
+    return value === null ? [] : { metric, basis: day.bases[metric], date: day.date, value };
+  });
 }
 
-export function usualRangeOf(figures: Figure[], today: DayKey): UsualRange | null {
-  const values = figures.filter((one) => !isUnfinished(one, today)).map(({ value }) => value);
-  if (values.length < DAYS_FOR_USUAL_RANGE) return null;
+/** Returns null with fewer than `MIN_USUAL_RANGE_DAYS` complete figures. */
+export function calculateUsualRange(figures: Figure[], today: DayKey): UsualRange | null {
+  const values = figures
+    .filter((figure) => !isPartial(figure, figure.date, today))
+    .map(({ value }) => value);
+  if (values.length < MIN_USUAL_RANGE_DAYS) return null;
   const [min, max] = extent(values);
   return { min, low: quantile(values, 0.25), high: quantile(values, 0.75), max };
 }
 
-/** The strongest clear link whose worse side today is on, with the figure that puts it there. */
-export function linkInForce(
+/** False for a partial figure, and for one on a different basis from `link`. */
+export function isOnWorseSide(link: HealthFinding, figure: Figure, today: DayKey): boolean {
+  if (figure.basis !== link.basis || isPartial(figure, figure.date, today)) return false;
+  return getSide(figure.value, link.groups.threshold) === link.worseWhen;
+}
+
+/** The first clear link in `links` that applies to the symptoms of `today`. */
+export function findActiveLink(
   links: HealthLink[],
   healthDays: HealthDay[],
   today: DayKey
-): { link: HealthLink; figure: Figure } | null {
-  for (const link of links) {
-    const date = shiftDay(today, -link.lagDays);
-    const figure = figuresOf(healthDays, link.metric).find((one) => one.date === date);
-    if (link.verdict !== 'clear' || !link.groups || !figure) continue;
-    const isComparable = figure.basis === link.basis && !isUnfinished(figure, today);
-    if (isComparable && sideOf(figure.value, link.groups.threshold) === link.worseWhen) {
-      return { link, figure };
-    }
+): ActiveLink | null {
+  const clearLinks = links.filter(isFinding).filter(({ verdict }) => verdict === 'clear');
+  for (const link of clearLinks) {
+    const measureDate = shiftDay(today, -link.lagDays);
+    const figure = getFigures(healthDays, link.metric).find(({ date }) => date === measureDate);
+    if (figure && isOnWorseSide(link, figure, today)) return { link, figure };
   }
   return null;
 }

@@ -1,14 +1,14 @@
 import { mean, numericSort } from 'simple-statistics';
 
-import type { HealthMetric, LinkGroups, LinkSide } from '@/types/health';
+import type { HealthMetric, LinkGroup, LinkGroups, LinkSide } from '@/types/health';
 
 import type { PairedDay } from './pairs';
 
 export const MIN_GROUP_DAYS = 3;
-/** The threshold that parts days with none of a measure from days with any. */
-export const ANY_AT_ALL = 1;
+/** The threshold that separates a value of 0 from any positive value. */
+export const NONZERO_THRESHOLD = 1;
 
-const ROUND_STEPS: Record<HealthMetric, number> = {
+const ROUNDING_STEPS: Record<HealthMetric, number> = {
   sleep: 15,
   steps: 500,
   exercise: 5,
@@ -16,46 +16,55 @@ const ROUND_STEPS: Record<HealthMetric, number> = {
   hrv: 1,
 };
 
-export function sideOf(value: number, threshold: number): LinkSide {
+export function getSide(value: number, threshold: number): LinkSide {
   return value < threshold ? 'lower' : 'higher';
 }
 
-export function otherSide(side: LinkSide): LinkSide {
+export function getOppositeSide(side: LinkSide): LinkSide {
   return side === 'lower' ? 'higher' : 'lower';
 }
 
-export function daysOnSide(pairs: PairedDay[], threshold: number, side: LinkSide): PairedDay[] {
-  return pairs.filter(({ value }) => sideOf(value, threshold) === side);
+export function filterBySide(pairs: PairedDay[], threshold: number, side: LinkSide): PairedDay[] {
+  return pairs.filter(({ value }) => getSide(value, threshold) === side);
 }
 
-function roundThreshold(values: number[], step: number, lowerShare: number): number | undefined {
+/** The multiple of `step` nearest the midpoint that is above `below` and at most `above`. */
+function findRoundThreshold(below: number, above: number, step: number): number | null {
+  const midpoint = Math.round((below + above) / 2 / step) * step;
+  const threshold = below === 0 ? NONZERO_THRESHOLD : midpoint;
+  return below < threshold && threshold <= above ? threshold : null;
+}
+
+function chooseThreshold(values: number[], step: number, lowerFraction: number): number | null {
   const sorted = numericSort(values);
-  const cuts = sorted.flatMap((value, index) => {
-    const threshold = value === 0 ? ANY_AT_ALL : (Math.floor(value / step) + 1) * step;
-    const under = index + 1;
-    const partsHere = (sorted[under] ?? 0) >= threshold;
-    const leavesEnough = Math.min(under, sorted.length - under) >= MIN_GROUP_DAYS;
-    const miss = Math.abs(under / sorted.length - lowerShare);
-    return partsHere && leavesEnough ? { threshold, miss } : [];
-  });
-  return cuts.sort((a, b) => a.miss - b.miss)[0]?.threshold;
+  let best: { threshold: number; error: number } | null = null;
+  for (let index = MIN_GROUP_DAYS; index <= sorted.length - MIN_GROUP_DAYS; index += 1) {
+    const threshold = findRoundThreshold(sorted[index - 1] ?? 0, sorted[index] ?? 0, step);
+    const error = Math.abs(index / sorted.length - lowerFraction);
+    if (threshold !== null && (!best || error < best.error)) best = { threshold, error };
+  }
+  return best?.threshold ?? null;
+}
+
+function summariseGroup(pairs: PairedDay[]): LinkGroup {
+  return { days: pairs.length, meanLoad: mean(pairs.map(({ load }) => load)) };
 }
 
 /**
- * Parts the days at a round value that leaves about `lowerShare` of them under it. The symptoms play
- * no part in choosing the value, because the most striking split would overstate the link.
+ * Splits `pairs` at a round value with about `lowerFraction` of them under it. The loads do not
+ * affect the threshold, because the split with the largest difference would overstate the link.
  */
-export function groupsOf(
+export function splitIntoGroups(
   pairs: PairedDay[],
   metric: HealthMetric,
-  lowerShare: number
+  lowerFraction: number
 ): LinkGroups | null {
   const values = pairs.map(({ value }) => value);
-  const threshold = roundThreshold(values, ROUND_STEPS[metric], lowerShare);
-  if (threshold === undefined) return null;
-  const group = (side: LinkSide): LinkGroups[LinkSide] => {
-    const loads = daysOnSide(pairs, threshold, side).map(({ load }) => load);
-    return { days: loads.length, meanLoad: mean(loads) };
+  const threshold = chooseThreshold(values, ROUNDING_STEPS[metric], lowerFraction);
+  if (threshold === null) return null;
+  return {
+    threshold,
+    lower: summariseGroup(filterBySide(pairs, threshold, 'lower')),
+    higher: summariseGroup(filterBySide(pairs, threshold, 'higher')),
   };
-  return { threshold, lower: group('lower'), higher: group('higher') };
 }

@@ -7,7 +7,7 @@ import { symptomLoad, symptomsKnown } from '../diaryDays';
 
 export const LINK_WINDOW_DAYS = 180;
 
-/** A day whose symptoms are known, beside a measure of that date or of the one before. */
+/** A day whose symptoms are known, with the measure's `value` from `lagDays` earlier. */
 export interface PairedDay {
   day: DiaryDay;
   dayNumber: number;
@@ -15,33 +15,34 @@ export interface PairedDay {
   value: number;
 }
 
-export type Pairing = (link: Pick<HealthLink, 'metric' | 'basis' | 'lagDays'>) => PairedDay[];
+export type PairDays = (measure: Pick<HealthLink, 'metric' | 'basis' | 'lagDays'>) => PairedDay[];
 
-/** It ends with the diary and not with the calendar, so that a resting diary keeps its answers. */
-export function linkWindow(loggedDays: DayKey[], today: DayKey): DayRange {
+/** Ends on the last logged day up to `today`, so that an unchanged diary keeps its result. */
+export function getLinkWindow(loggedDays: DayKey[], today: DayKey): DayRange {
   return rangeEnding(loggedDays.findLast((day) => day <= today) ?? today, LINK_WINDOW_DAYS);
 }
 
-/** Such a measure says little until its day is over. */
-export function buildsAllDay({ metric, basis }: Measure): boolean {
-  return metric === 'steps' || metric === 'exercise' || basis === 'average';
+/** True for a measure that accumulates over `date`, while that date has not ended. */
+export function isPartial({ metric, basis }: Measure, date: DayKey, today: DayKey): boolean {
+  return date >= today && (metric === 'steps' || metric === 'exercise' || basis === 'average');
 }
 
-export function pairingOf(days: DiaryDay[], healthDays: HealthDay[], today: DayKey): Pairing {
-  const logged = days.map(({ day }) => day);
-  const { from, to } = linkWindow(logged, today);
-  const known = days
+/** Indexes `days` and `healthDays` once, for pairing with several measures and lags. */
+export function createPairing(days: DiaryDay[], healthDays: HealthDay[], today: DayKey): PairDays {
+  const loggedDays = days.map(({ day }) => day);
+  const { from, to } = getLinkWindow(loggedDays, today);
+  const knownDays = days
     .filter((day) => day.day >= from && day.day <= to && symptomsKnown(day))
     .map((day) => ({ day, dayNumber: dayNumber(day.day), load: symptomLoad(day) }));
-  const measured = new Map(
+  const healthByDayNumber = new Map(
     healthDays.filter(({ date }) => date >= from).map((day) => [dayNumber(day.date), day])
   );
 
-  return (link) =>
-    known.flatMap((day) => {
-      const health = measured.get(day.dayNumber - link.lagDays);
-      const value = health?.[link.metric] ?? null;
-      const isUnfinished = health?.date === today && buildsAllDay(link);
-      return value === null || isUnfinished ? [] : { ...day, value };
+  return (measure) =>
+    knownDays.flatMap((knownDay) => {
+      const healthDay = healthByDayNumber.get(knownDay.dayNumber - measure.lagDays);
+      if (!healthDay || isPartial(measure, healthDay.date, today)) return [];
+      const value = healthDay[measure.metric];
+      return value === null ? [] : { ...knownDay, value };
     });
 }

@@ -1,33 +1,38 @@
-import type { HealthDay, HealthLink } from '@/types/health';
+import type { HealthDay, HealthFinding, HealthLink } from '@/types/health';
 
-import { correlation } from './evidence';
+import { calculateCorrelation } from './association';
 
-const MOVES_TOGETHER = 0.4;
+const MIN_CORRELATION = 0.4;
 const MIN_SHARED_DAYS = 10;
 
-export function isFinding({ verdict }: HealthLink): boolean {
-  return verdict === 'clear' || verdict === 'possible';
+export function isFinding(link: HealthLink): link is HealthFinding {
+  return link.verdict === 'clear' || link.verdict === 'possible';
 }
 
-function pickOutSameDays(a: HealthLink, b: HealthLink, healthDays: HealthDay[]): boolean {
-  const shared = healthDays.filter((day) => day[a.metric] !== null && day[b.metric] !== null);
-  const towardsWorse = ({ metric, worseWhen }: HealthLink): number[] =>
-    shared.map((day) => (day[metric] ?? 0) * (worseWhen === 'higher' ? 1 : -1));
-  return (
-    shared.length >= MIN_SHARED_DAYS &&
-    correlation(towardsWorse(a), towardsWorse(b)) >= MOVES_TOGETHER
+/** The link's values, signed so that a larger number is on its `worseWhen` side. */
+function getSignedValues({ metric, worseWhen }: HealthLink, healthDays: HealthDay[]): number[] {
+  const sign = worseWhen === 'higher' ? 1 : -1;
+  return healthDays.map((day) => sign * (day[metric] ?? 0));
+}
+
+function areCorrelated(first: HealthLink, second: HealthLink, healthDays: HealthDay[]): boolean {
+  const shared = healthDays.filter(
+    (day) => day[first.metric] !== null && day[second.metric] !== null
   );
+  if (shared.length < MIN_SHARED_DAYS) return false;
+  const correlation = calculateCorrelation(
+    getSignedValues(first, shared),
+    getSignedValues(second, shared)
+  );
+  return correlation >= MIN_CORRELATION;
 }
 
-/** Points each finding at a stronger one whose measure moves with its own. */
-export function markSameFindings(
-  strongestFirst: HealthLink[],
-  healthDays: HealthDay[]
-): HealthLink[] {
-  return strongestFirst.map((link, index) => {
-    const twin =
-      isFinding(link) &&
-      strongestFirst.slice(0, index).find((other) => pickOutSameDays(other, link, healthDays));
-    return twin ? { ...link, sameFindingAs: { metric: twin.metric, basis: twin.basis } } : link;
+/** Sets `sameFindingAs` on each finding whose measure correlates with an earlier one in `links`. */
+export function markSameFindings(links: HealthLink[], healthDays: HealthDay[]): HealthLink[] {
+  return links.map((link, index) => {
+    if (!isFinding(link)) return link;
+    const stronger = links.slice(0, index).find((other) => areCorrelated(other, link, healthDays));
+    if (!stronger) return link;
+    return { ...link, sameFindingAs: { metric: stronger.metric, basis: stronger.basis } };
   });
 }

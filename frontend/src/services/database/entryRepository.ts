@@ -2,7 +2,13 @@ import { dayStartWallMs, shiftDay } from '@/rules/days';
 import { wallMs } from '@/rules/moments';
 import type { Sql } from '@/services/ports/sql';
 import type { DiaryRecords } from '@/types/diary';
-import type { Entry, EntryKind, EntryOf, Supplement } from '@/types/entries';
+import {
+  type Entry,
+  ENTRY_KINDS,
+  type EntryKind,
+  type EntryOf,
+  type Supplement,
+} from '@/types/entries';
 import type { DayKey, DayRange, Moment } from '@/types/time';
 
 import { selectJson } from './selectJson';
@@ -18,17 +24,21 @@ function parseBodies<Body>(rows: BodyRow[]): Body[] {
 export function selectRecords(
   sql: Sql,
   { from, to }: DayRange,
-  dayStartHour: number
+  dayStartHour: number,
+  kinds: readonly EntryKind[] = ENTRY_KINDS
 ): Promise<DiaryRecords> {
+  const startWallMs = dayStartWallMs(from, dayStartHour);
+  const endWallMs = dayStartWallMs(shiftDay(to, 1), dayStartHour);
   return selectJson(
     sql,
     `SELECT json_object(
-       'entries', json((SELECT json_group_array(json(body)) FROM entries
-                        WHERE wall_ms >= ? AND wall_ms < ?)),
+       'entries', json((SELECT json_group_array(json(body)) FROM entries INDEXED BY entries_by_time
+                        WHERE wall_ms >= ? AND wall_ms < ?
+                          AND kind IN (SELECT value FROM json_each(?)))),
        'noSymptomDays', json((SELECT json_group_array(day) FROM no_symptom_days
                               WHERE day BETWEEN ? AND ?))
      ) AS json`,
-    [dayStartWallMs(from, dayStartHour), dayStartWallMs(shiftDay(to, 1), dayStartHour), from, to]
+    [startWallMs, endWallMs, JSON.stringify(kinds), from, to]
   );
 }
 

@@ -26,8 +26,11 @@ type ScoringSettings = Pick<ScoringBasis, 'dayStartHour' | 'waterGoalMl'>;
 
 export interface Diary {
   readDay(day: DayKey): Promise<DiaryDay>;
-  /** The logged days in the range, oldest first. Read a long range in pieces, with `splitRange`. */
-  readDays(range: DayRange): Promise<DiaryDay[]>;
+  /**
+   * The logged days in `range`, oldest first, with only the entries of `kinds` (default: all).
+   * Use `readPeriod` for a long range of all kinds.
+   */
+  readDays(range: DayRange, kinds?: readonly EntryKind[]): Promise<DiaryDay[]>;
   readScores(range: DayRange): Promise<DailyScore[]>;
   readLoggedDays(): Promise<DayKey[]>;
   readDayCounts(): Promise<{ logged: number; complete: number }>;
@@ -43,8 +46,13 @@ export interface Diary {
   followSettings(settings: ScoringSettings): Promise<void>;
 }
 
-async function selectDays(sql: Sql, range: DayRange, basis: ScoringBasis): Promise<DiaryDay[]> {
-  return groupIntoDays(await selectRecords(sql, range, basis.dayStartHour), basis);
+async function selectDays(
+  sql: Sql,
+  range: DayRange,
+  basis: ScoringBasis,
+  kinds?: readonly EntryKind[]
+): Promise<DiaryDay[]> {
+  return groupIntoDays(await selectRecords(sql, range, basis.dayStartHour, kinds), basis);
 }
 
 export function createDiary(db: Database, clock: Clock): Diary {
@@ -69,7 +77,8 @@ export function createDiary(db: Database, clock: Clock): Diary {
         const [logged] = await selectDays(sql, { from: day, to: day }, basis);
         return logged ?? emptyDay(day, basis);
       }),
-    readDays: (range) => db.read(async (sql) => selectDays(sql, range, await selectBasis(sql))),
+    readDays: (range, kinds) =>
+      db.read(async (sql) => selectDays(sql, range, await selectBasis(sql), kinds)),
     readScores: (range) => db.read((sql) => selectScores(sql, range)),
     readLoggedDays: () => db.read(selectLoggedDays),
     readDayCounts: () => db.read(selectDayCounts),

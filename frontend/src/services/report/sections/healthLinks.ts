@@ -1,7 +1,9 @@
 import { LINK_WINDOW_DAYS } from '@/rules/health/pairs';
+import { isFinding } from '@/rules/health/sameFinding';
 import type { HealthLink } from '@/types/health';
 import type { CareReport } from '@/types/report';
-import { describeLink, measureName } from '@/utils/describeHealth';
+import { getMeasureName } from '@/utils/describeHealth';
+import { describeLink } from '@/utils/describeHealthLink';
 import { capitalise, formatDay } from '@/utils/format';
 
 import { renderBold, renderSection } from '../elements';
@@ -14,13 +16,9 @@ const COLUMNS: TableColumn[] = [
   { heading: 'Days', widthPercent: 8, align: 'right' },
 ];
 
-export function isLinked({ verdict }: HealthLink): boolean {
-  return verdict === 'clear' || verdict === 'possible';
-}
-
 function buildRow(link: HealthLink): Content[] {
-  const verdict = isLinked(link) && renderBold(`${capitalise(link.verdict)} link. `);
-  return [measureName(link), [verdict, describeLink(link)], link.pairedDays];
+  const verdict = isFinding(link) && renderBold(`${capitalise(link.verdict)} link. `);
+  return [getMeasureName(link), [verdict, describeLink(link)], link.pairedDays];
 }
 
 export function renderHealthLinks({ healthLinks, range }: CareReport): Html | null {

@@ -1,8 +1,9 @@
 import { GROUP_LABELS, SYMPTOM_LABELS } from '@/config/labels';
+import { isFinding } from '@/rules/health/sameFinding';
 import { shownAs } from '@/rules/triggers/grouping';
 import type { CareReport } from '@/types/report';
 import type { FoodSummary, StoolSummary, SymptomSummary } from '@/types/trends';
-import { measureName } from '@/utils/describeHealth';
+import { getMeasureName } from '@/utils/describeHealth';
 import { formatAverage, formatShare } from '@/utils/describePeriod';
 import { describeConfidence } from '@/utils/describeTrigger';
 import { capitalise, countOf, formatNumber, inSentence, listOf } from '@/utils/format';
@@ -12,7 +13,6 @@ import { renderBlock } from '../elements';
 import { type Html, html } from '../html';
 import { groupAlertsByKind } from '../sections/alerts';
 import { listGlutenFoods, NO_GLUTEN_TEXT } from '../sections/gluten';
-import { isLinked } from '../sections/healthLinks';
 import { formatTruncatedList } from '../text';
 
 const MAX_ITEMS = 3;
@@ -63,8 +63,8 @@ function describeTriggers({ triggers }: CareReport): string {
 
 function describeHealthLinks({ healthLinks }: CareReport): string {
   const phrases = healthLinks
-    .filter(isLinked)
-    .map((link) => `${inSentence(measureName(link))} (${link.verdict} link with symptoms)`);
+    .filter(isFinding)
+    .map((link) => `${inSentence(getMeasureName(link))} (${link.verdict} link with symptoms)`);
   return formatTruncatedList(phrases, MAX_ITEMS);
 }
 
