@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 
 import type { DiaryFile, OnProgress } from '@/types/diaryFile';
 import { type Entry, ENTRY_KINDS } from '@/types/entries';
@@ -7,6 +7,7 @@ import type { Food } from '@tumwell/common/foods/types';
 
 import { chatMessageSchema, weeklyReportSchema } from '../assistant/records';
 import { healthSampleSchema } from '../health/samples';
+import { daySchema } from '../isoTime';
 import { ownFoodSchema } from '../ownFoods';
 import { mealSchema, OTHER_ENTRY_SCHEMAS } from './entrySchemas';
 import { DiaryFileError } from './fileErrors';
@@ -71,7 +72,7 @@ export function* parseDiaryFile(
     records: {
       entries: entryLists.flat(),
       ownFoods: [...listedFoods, ...createdFoods],
-      noSymptomDays: yield* readList(document, 'noSymptomDays', z.iso.date()),
+      noSymptomDays: yield* readList(document, 'noSymptomDays', daySchema),
       healthSamples: yield* readList(document, 'healthSamples', healthSampleSchema),
       challenges: yield* readList(document, 'challenges', challengeSchema),
       programs: yield* readList(document, 'programs', programSchema),

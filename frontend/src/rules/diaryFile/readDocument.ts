@@ -30,10 +30,11 @@ function parseJson(text: string): FileDocument | null {
   }
 }
 
-/** The file's one object, once it is known to be of the format that this app reads. */
+/** Decodes and parses `bytes`. Throws a `DiaryFileError` unless `formatVersion` is supported. */
 export function* readDocument(bytes: Uint8Array): Work<FileDocument> {
   const document = parseJson(yield* decode(bytes));
-  if (document?.formatVersion === FORMAT_VERSION) return document;
-  const isNewer = Number(document?.formatVersion) > FORMAT_VERSION;
+  const formatVersion = Number(document?.formatVersion);
+  if (document && formatVersion === FORMAT_VERSION) return document;
+  const isNewer = formatVersion > FORMAT_VERSION;
   throw new DiaryFileError(isNewer ? FILE_ERROR_MESSAGES.newer : FILE_ERROR_MESSAGES.foreign);
 }

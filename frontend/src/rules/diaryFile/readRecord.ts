@@ -23,9 +23,9 @@ const EXPECTED: Record<string, string> = {
   boolean: 'true or false',
   array: 'a list',
   object: 'a record',
-  date: 'a real date, written year first',
+  date: 'a real date, written like 2027-01-31',
   time: 'a time such as 08:30',
-  datetime: 'a real date and time, written year first and with its UTC offset',
+  datetime: 'a real date and time with its UTC offset, written like 2027-01-31T08:30:00+01:00',
 };
 
 /** In a file, null is another way to leave a field out. */

@@ -19,6 +19,9 @@ test.each([
   ['a CSV file', 'record,day\r\nmeal,2027-01-05', 'a CSV or PDF cannot be restored'],
   ['Latin-1 text', Buffer.from(serializeDocument({ name: 'Müsli' }), 'latin1'), 'not UTF-8'],
   ['UTF-16 text', Buffer.from(`\uFEFF${VALID_TEXT}`, 'utf16le'), 'not UTF-8'],
+  ['UTF-16 text without a byte order mark', Buffer.from(VALID_TEXT, 'utf16le'), 'not UTF-8'],
+  ['a leading comment', `// My backup\n${VALID_TEXT}`, 'extra text before the backup'],
+  ['a trailing comma', '{"formatVersion":1,}', 'not valid JSON'],
   ['JSON without formatVersion', '{"meals":[]}', 'not a Tumwell backup'],
   ['JSON that is not an object', 'null', 'not a Tumwell backup'],
 ])('rejects %s', (_, content, expectedMessage) => expectParseError(content, expectedMessage));
@@ -45,6 +48,7 @@ test.each([
   ['symptoms', { type: 'rash' }, 'the type is "rash". It must be one of: bloating, pain,'],
   ['symptoms', { at: '2027-02-30T08:00:00Z' }, 'It must be a real date and time'],
   ['symptoms', { at: '2027-01-05T08:00:00' }, 'with its UTC offset'],
+  ['symptoms', { at: '0027-01-05T08:00:00Z' }, 'Its year must be from 1900 to 2099.'],
   ['stools', { bristol: 8 }, 'stool number 2: the Bristol type is 8.'],
   ['waters', { ml: 0 }, 'the amount in ml is 0. It must be 1 or more.'],
   ['meals', { items: [{ label: 'rice', grams: -5 }] }, 'the amount in grams of ingredient 1 is -5'],
