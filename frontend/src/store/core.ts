@@ -6,6 +6,7 @@ import { createLifecycle, type Lifecycle } from './lifecycle';
 import { openSettingsStore, type SettingsStore } from './settingsStore';
 import { createSnackStore, type SnackStore } from './snackStore';
 import { createTimeStore, type TimeStore } from './timeStore';
+import { rollBackSettings } from './yourData/settingsRollback';
 
 /** What every feature is built on. */
 export interface Core {
@@ -22,6 +23,7 @@ export async function openCore(ports: Ports): Promise<Core> {
   const db = await openDatabase(await ports.connectSql());
   const diary = createDiary(db, ports.clock);
   const settings = await openSettingsStore(ports.storage, diary);
+  await rollBackSettings(db, settings);
   const time = createTimeStore(ports.clock, settings);
   const lifecycle = createLifecycle();
 

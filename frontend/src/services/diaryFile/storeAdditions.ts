@@ -5,6 +5,7 @@ import { type Database, TOPICS } from '@/services/database/database';
 import { insertOwnFoods } from '@/services/database/foodRepository';
 import { insertHealthSamples } from '@/services/database/healthRepository';
 import { insertPrograms } from '@/services/database/programRepository';
+import { deleteSettingsRollback } from '@/services/database/settingsRollbackRepository';
 import { insertWeeklyReports } from '@/services/database/weeklyReportRepository';
 import { addRecords, changeBasis } from '@/services/diary/changes';
 import type { Sql } from '@/services/ports/sql';
@@ -14,35 +15,38 @@ import { piecesOf, runSteps } from './pieces';
 
 const RECORDS_PER_STEP = 500;
 
-/** One transaction, so a failure or a killed app leaves the diary as it was. */
+/** Inserts `additions` in one transaction, so an error or a crash rolls all of them back. */
 export function storeAdditions(
   db: Database,
   { additions, basis }: RestorePlan,
   onProgress: OnProgress
 ): Promise<void> {
-  // In time order each step rescores only its own few days, so the whole takes linear time.
-  const inOrder = [...additions.entries].sort(byTime);
+  // Each sorted batch spans few days, so rescoring takes linear time overall.
+  const sortedEntries = [...additions.entries].sort(byTime);
   return db.write(TOPICS, async (sql) => {
-    function steps<Value>(
+    function createInsertSteps<Value>(
       records: Value[],
-      insert: (sql: Sql, piece: Value[]) => Promise<void>
+      insert: (sql: Sql, batch: Value[]) => Promise<void>
     ): (() => Promise<void>)[] {
-      return piecesOf(records, RECORDS_PER_STEP).map((piece) => () => insert(sql, piece));
+      return piecesOf(records, RECORDS_PER_STEP).map((batch) => () => insert(sql, batch));
     }
 
+    await deleteSettingsRollback(sql);
     if (basis) await changeBasis(sql, basis);
     await runSteps(
       [
-        ...steps([...additions.noSymptomDays].sort(), (_, noSymptomDays) =>
+        ...createInsertSteps([...additions.noSymptomDays].sort(), (_, noSymptomDays) =>
           addRecords(sql, { entries: [], noSymptomDays })
         ),
-        ...steps(inOrder, (_, entries) => addRecords(sql, { entries, noSymptomDays: [] })),
-        ...steps(additions.ownFoods, insertOwnFoods),
-        ...steps(additions.healthSamples, insertHealthSamples),
-        ...steps(additions.challenges, insertChallenges),
-        ...steps(additions.programs, insertPrograms),
-        ...steps(additions.chatMessages, insertChatMessages),
-        ...steps(additions.weeklyReports, insertWeeklyReports),
+        ...createInsertSteps(sortedEntries, (_, entries) =>
+          addRecords(sql, { entries, noSymptomDays: [] })
+        ),
+        ...createInsertSteps(additions.ownFoods, insertOwnFoods),
+        ...createInsertSteps(additions.healthSamples, insertHealthSamples),
+        ...createInsertSteps(additions.challenges, insertChallenges),
+        ...createInsertSteps(additions.programs, insertPrograms),
+        ...createInsertSteps(additions.chatMessages, insertChatMessages),
+        ...createInsertSteps(additions.weeklyReports, insertWeeklyReports),
       ],
       onProgress
     );

@@ -29,7 +29,7 @@ test('a database from a newer version is refused, and left as it is', async () =
   expect(await sql.all('SELECT id FROM entries')).toHaveLength(1);
 });
 
-test.each(['{"waterGoal', 'null', '{"dayStartHour":99}'])(
+test.each(['{"waterGoal', '', 'null', '{}', '{"dayStartHour":99}'])(
   'settings damaged to %s change no score',
   async (text) => {
     const ports = testPorts();

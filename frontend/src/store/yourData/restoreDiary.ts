@@ -9,6 +9,7 @@ import type { OnProgress, RestorePlan } from '@/types/diaryFile';
 import { runInSlices } from '@/utils/background';
 
 import type { Core } from '../core';
+import { applyRevertibleSettings, rollBackSettings } from './settingsRollback';
 
 /** Works out what the file would add, and changes nothing. */
 export async function previewRestore(
@@ -23,18 +24,17 @@ export async function previewRestore(
   return runInSlices(planRestore(file, stored, settings.getState().settings, ports.clock.now()));
 }
 
-/** Settings are kept outside the database, so they go first and are put back if the rest fails. */
+/** Applies `plan` atomically: after an error or a crash, neither records nor settings change. */
 export async function restoreDiary(
-  core: Core,
+  { db, settings }: Core,
   plan: RestorePlan,
   onProgress: OnProgress
 ): Promise<void> {
-  const { settings: before, change } = core.settings.getState();
-  if (plan.settings) await change(plan.settings);
   try {
-    await storeAdditions(core.db, plan, onProgress);
+    if (plan.settings) await applyRevertibleSettings(db, settings, plan.settings);
+    await storeAdditions(db, plan, onProgress);
   } catch (error) {
-    if (plan.settings) await change(before);
+    await rollBackSettings(db, settings);
     throw error;
   }
 }

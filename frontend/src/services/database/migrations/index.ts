@@ -4,6 +4,7 @@ import { healthTables } from './003-health';
 import { triggerTables } from './004-triggers';
 import { programTables } from './005-program';
 import { assistantTables } from './006-assistant';
+import { restoreTables } from './007-restore';
 
 /** A script's place is its version. A released script never changes: add a new one. */
 export const MIGRATIONS: readonly string[] = [
@@ -13,4 +14,5 @@ export const MIGRATIONS: readonly string[] = [
   triggerTables,
   programTables,
   assistantTables,
+  restoreTables,
 ];
