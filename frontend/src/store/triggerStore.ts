@@ -1,33 +1,30 @@
-import { createAnalyser } from '@/services/triggers/analyser';
-import type { TriggerAnalysis } from '@/types/triggers';
+import debounce from 'lodash.debounce';
+
+import { createAnalyser, type TriggerAnalyser } from '@/services/triggers/analyser';
 import { inBackground } from '@/utils/background';
 
 import type { Core } from './core';
 import type { PremiumStore } from './premiumStore';
 
-export interface TriggerStore {
-  /** The analysis of the diary as it is now. It is for the caller to check for premium. */
-  current(): Promise<TriggerAnalysis>;
-}
+export type TriggerStore = TriggerAnalyser;
 
-/** Lets the save draw and its form close, and gathers a run of saves into one analysis. */
-const SETTLE_MS = 500;
+/** Longer than a form's closing animation. */
+const DEBOUNCE_MS = 500;
 
 export async function openTriggerStore(
   { db, diary, ports, lifecycle }: Core,
   premium: PremiumStore
 ): Promise<TriggerStore> {
-  const current = createAnalyser(db, diary, ports.clock);
-  let timer: ReturnType<typeof setTimeout> | undefined;
+  const analyser = createAnalyser(db, diary, ports.clock);
+  const scheduleAnalysis = debounce(() => inBackground(analyser.getAnalysis()), DEBOUNCE_MS);
 
-  function analyseSoon(): void {
-    clearTimeout(timer);
-    if (premium.getState().premium) timer = setTimeout(() => inBackground(current()), SETTLE_MS);
+  function handleDiaryChange(): void {
+    if (premium.getState().premium) scheduleAnalysis();
   }
 
-  const stopWaiting = lifecycle.foreground.on(() => {
-    stopWaiting();
-    db.onChange(['diary'], analyseSoon);
+  const unsubscribe = lifecycle.foreground.on(() => {
+    unsubscribe();
+    db.onChange(['diary'], handleDiaryChange);
   });
-  return { current };
+  return analyser;
 }

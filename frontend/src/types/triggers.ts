@@ -11,63 +11,71 @@ export interface TransitProfile {
 
 export type Confidence = 'low' | 'medium' | 'high';
 
-/** How a food compares with the person's own baseline. */
+/** The result of comparing a food with the user's baseline symptom rate. */
 export type TriggerVerdict = 'standsOut' | 'leans' | 'noLink';
 
-/** The hours after a meal in which a reaction is looked for. */
-export interface DelayRange {
+/** The interval after a meal in which symptoms are counted. */
+export interface ReactionWindow {
   fromHours: number;
   toHours: number;
+  /** A window that ends during sleep is extended past this local hour. */
+  wakingHour: number;
 }
 
 export interface TriggerCounts {
-  /** Meals that a linked symptom followed. */
-  followed: number;
-  /** Meals whose outcome is known. An unlogged day says nothing either way. */
-  known: number;
-  /** How often the same hours held such a symptom without the food. Null if it is never left out. */
-  usualShare: number | null;
+  /** Exposures with a linked symptom in the reaction window. */
+  followedCount: number;
+  /** Exposures whose outcome is not censored. */
+  observedCount: number;
+  /** Fraction of control windows with a linked symptom. Null when none was observed. */
+  baselineRate: number | null;
 }
 
 export interface TriggerCandidate {
   ingredientId: string;
-  /** The label that it was last logged under. */
+  /** The label of its most recent meal item. */
   name: string;
-  /** Every label of its items, as they were spelt. */
+  /** The distinct labels of its meal items. */
   labels: string[];
   ratio: number;
   exposures: number;
-  /** The ratio's level, after the comparison with the baseline. */
+  /** The level of `ratio`, capped by `verdict`. */
   confidence: Confidence;
   verdict: TriggerVerdict;
+  /** Median delay to a linked symptom. Null when `counts.followedCount` is 0. */
   usualDelayHours: number | null;
-  delayRange: DelayRange;
-  /** The most closely tied first. */
+  reactionWindow: ReactionWindow;
+  /** Strongest association first. */
   linkedSymptomTypes: SymptomType[];
   counts: TriggerCounts;
-  /** The foods that were in exactly the same meals, and so cannot be told apart from it. */
+  /** The other foods with an identical set of exposures. */
   alwaysWith: Pick<TriggerCandidate, 'ingredientId' | 'name'>[];
-  /** The name of the likely trigger, eaten with it, that accounts for what followed. */
+  /** The name of the confounder: a likely trigger in the same meals that accounts for the symptoms. */
   explainedBy: string | null;
 }
 
 export interface TriggerAnalysis {
   transit: TransitProfile;
-  /** Best first, and none while calibrating. */
+  /** Strongest evidence first. Empty during calibration. */
   candidates: TriggerCandidate[];
 }
 
-/** One meal that held a food, and what came of it. */
-export interface MealOutcome {
-  meal: Meal;
+/** The symptoms in one reaction window. */
+export interface WindowOutcome {
+  /** The time from which the window's delays are measured. */
+  at: Moment;
   symptoms: Symptom[];
-  /** False when nothing followed, but those hours are unlogged or still to come. */
-  known: boolean;
+  /** True when there is no symptom and most of the window is unlogged or in the future. */
+  isCensored: boolean;
+}
+
+export interface MealOutcome extends WindowOutcome {
+  meal: Meal;
 }
 
 export interface MealLink {
   meal: Meal;
   delayHours: number;
-  /** The name of the food that points to this meal. Without one, only the timing does. */
-  suspect: string | null;
+  /** The candidate that selected `meal`. Null when only the transit time did. */
+  suspect: TriggerCandidate | null;
 }

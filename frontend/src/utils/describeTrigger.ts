@@ -23,8 +23,8 @@ export function formatDelay(hours: number): string {
   return minutes < minutesInHour ? `${minutes} min` : `${Math.round(hours)} h`;
 }
 
-/** "Garlic", or "Garlic and onion" for foods that cannot be told apart. */
-export function triggerTitle({ name, alwaysWith }: TriggerCandidate): string {
+/** "Garlic", or "Garlic and onion" when `alwaysWith` is not empty. */
+export function formatTriggerTitle({ name, alwaysWith }: TriggerCandidate): string {
   return capitalise(listOf([name, ...alwaysWith.map((other) => inSentence(other.name))]));
 }
 
@@ -36,21 +36,20 @@ export function describeConfidence(candidate: TriggerCandidate): string {
 }
 
 /** "4 of 5 times". */
-export function describeFollowed({ followed, known }: TriggerCounts): string {
-  return `${followed} of ${countOf(known, 'time')}`;
+export function describeFollowed({ followedCount, observedCount }: TriggerCounts): string {
+  return `${followedCount} of ${countOf(observedCount, 'time')}`;
 }
 
-/** "1 in 10". */
-export function describeShare(share: number): string {
-  const tenths = Math.round(share * 10);
-  return tenths === 0 && share > 0 ? 'under 1 in 10' : `${tenths} in 10`;
+/** "1 in 10". `rate` is from 0 to 1. */
+export function describeRate(rate: number): string {
+  const tenths = Math.round(rate * 10);
+  return tenths === 0 && rate > 0 ? 'under 1 in 10' : `${tenths} in 10`;
 }
 
 /** "4 of 5 times, against 1 in 10 usually". */
-export function describeCounts(counts: TriggerCounts): string {
-  const { usualShare } = counts;
-  const usually = usualShare === null ? '' : `, against ${describeShare(usualShare)} usually`;
-  return describeFollowed(counts) + usually;
+function describeCounts(counts: TriggerCounts): string {
+  if (counts.baselineRate === null) return describeFollowed(counts);
+  return `${describeFollowed(counts)}, against ${describeRate(counts.baselineRate)} usually`;
 }
 
 /** "Bloating and gas". */

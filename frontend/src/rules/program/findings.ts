@@ -1,5 +1,5 @@
 import { findSuspects } from '@/rules/reintroduction/suspects';
-import { shownAs } from '@/rules/triggers/grouping';
+import { selectByVerdict } from '@/rules/triggers/grouping';
 import type { Challenge } from '@/types/program';
 import type { TriggerCandidate } from '@/types/triggers';
 
@@ -23,6 +23,6 @@ export function collectFindings(
   const confirmed = [...latestByIngredient.values()].filter(
     ({ result }) => result === 'not_tolerated'
   );
-  const likely = shownAs('standsOut', findSuspects(candidates, challenges));
+  const likely = selectByVerdict('standsOut', findSuspects(candidates, challenges));
   return { confirmed, likely, triggerCount: confirmed.length + likely.length };
 }

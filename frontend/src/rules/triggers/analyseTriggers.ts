@@ -1,67 +1,72 @@
-import { dayNumber } from '@/rules/days';
-import { entriesIn } from '@/rules/diaryDays';
-import { byTime, hoursBetween } from '@/rules/moments';
 import type { DiaryDay } from '@/types/diary';
-import type { Symptom } from '@/types/entries';
 import type { Moment } from '@/types/time';
-import type { TriggerAnalysis, TransitProfile, TriggerCandidate } from '@/types/triggers';
+import type { TriggerAnalysis, TriggerCandidate } from '@/types/triggers';
 import type { Work } from '@/types/work';
 
-import { type Finding, findingOf } from './finding';
-import { CALIBRATION_DAYS, inWindow } from './limits';
-import { confidenceOf, ratioOf } from './ratio';
-import { soonAfter } from './soonAfter';
-import { timelineOf } from './timeline';
-import { transitOf, transitSamples } from './transit';
-import { judgeFoods } from './verdicts';
+import { CALIBRATION_DAYS, selectAnalysedDays } from './limits';
+import { type Pattern, summarisePattern } from './pattern';
+import { calculateRatio, getConfidence } from './ratio';
+import { buildTimeline } from './timeline';
+import { collectTransitLags, estimateTransit } from './transit';
+import { type ClassifiedGroup, classifyFoods } from './verdicts';
 
-function candidatesOf(
-  { foods, meals, ...finding }: Finding,
-  symptoms: Symptom[],
-  transit: TransitProfile
-): TriggerCandidate[] {
-  const delays = meals.map((meal) =>
-    soonAfter(meal.at, symptoms).map(({ at }) => hoursBetween(meal.at, at))
-  );
-  const ratio = ratioOf(delays, transit);
-  const named = foods.map(({ ingredientId, name }) => ({ ingredientId, name }));
+type GroupResult = ClassifiedGroup & Pattern & Pick<TriggerCandidate, 'explainedBy'>;
+
+/** Returns the name of a likely trigger that is in more than half of the exposures of `group`. */
+function findConfounder(group: ClassifiedGroup, groups: ClassifiedGroup[]): string | null {
+  if (group.verdict !== 'noLink') return null;
+  for (const trigger of groups.filter(({ verdict }) => verdict === 'standsOut')) {
+    const sharedMeals = group.exposures.filter((meal) => trigger.exposures.includes(meal));
+    if (sharedMeals.length > group.exposures.length / 2) return trigger.foods[0]!.name;
+  }
+  return null;
+}
+
+function createCandidates(result: GroupResult, ratio: number): TriggerCandidate[] {
+  const { foods, exposures, verdict } = result;
+  const members = foods.map(({ ingredientId, name }) => ({ ingredientId, name }));
   return foods.map(({ ingredientId, name, labels }) => ({
     ingredientId,
     name,
     labels,
     ratio,
-    exposures: meals.length,
-    confidence: confidenceOf(ratio, meals.length, finding.verdict),
-    ...finding,
-    alwaysWith: named.filter((other) => other.ingredientId !== ingredientId),
+    exposures: exposures.length,
+    confidence: getConfidence(ratio, exposures.length, verdict),
+    verdict,
+    usualDelayHours: result.usualDelayHours,
+    reactionWindow: result.reactionWindow,
+    linkedSymptomTypes: result.linkedSymptomTypes,
+    counts: result.counts,
+    alwaysWith: members.filter((member) => member.ingredientId !== ingredientId),
+    explainedBy: result.explainedBy,
   }));
 }
 
-/** The transit time and the trigger candidates of these logged days, given oldest first. */
+/** The entry point of the method in docs/triggers.md. `loggedDays` must be in ascending order. */
 export function* analyseTriggers(
   loggedDays: DiaryDay[],
   now: Moment,
   dayStartHour: number
 ): Work<TriggerAnalysis> {
-  const days = inWindow(loggedDays);
-  const dayNumbers = days.map(({ day }) => dayNumber(day));
-  const meals = entriesIn(days, 'meal').sort(byTime);
-  const symptoms = entriesIn(days, 'symptom').sort(byTime);
-  const timeline = timelineOf(days, now, dayStartHour);
+  const timeline = buildTimeline(selectAnalysedDays(loggedDays), now, dayStartHour);
   yield;
 
-  const judged = yield* judgeFoods(meals, dayNumbers, timeline);
-  const findings: Finding[] = [];
-  for (const set of judged) {
-    findings.push(findingOf(set, judged, dayNumbers, timeline));
+  const groups = yield* classifyFoods(timeline);
+  const results: GroupResult[] = [];
+  for (const group of groups) {
+    const explainedBy = findConfounder(group, groups);
+    results.push({ ...group, ...summarisePattern(group, timeline), explainedBy });
     yield;
   }
 
-  const transit = transitOf(transitSamples(symptoms, meals, findings), now);
+  const transit = estimateTransit(collectTransitLags(timeline, results), now);
+  if (loggedDays.length < CALIBRATION_DAYS) return { transit, candidates: [] };
+
   const candidates: TriggerCandidate[] = [];
-  for (const finding of days.length < CALIBRATION_DAYS ? [] : findings) {
+  for (const result of results) {
     yield;
-    candidates.push(...candidatesOf(finding, symptoms, transit));
+    const ratio = calculateRatio(result.exposures, timeline.symptoms, transit);
+    candidates.push(...createCandidates(result, ratio));
   }
   return { transit, candidates };
 }

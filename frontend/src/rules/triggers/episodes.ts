@@ -1,31 +1,27 @@
 import { hoursBetween } from '@/rules/moments';
-import type { SymptomType } from '@/types/entries';
+import type { Symptom, SymptomType } from '@/types/entries';
 import type { Moment } from '@/types/time';
 
-import type { Slot } from './timeline';
-
-/** Symptoms logged close together are one event, and so one piece of evidence. */
+/** Symptoms logged together are not independent, so the model counts them as one event. */
 export interface Episode {
   at: Moment;
-  slot: Slot;
   types: SymptomType[];
-  /** That of its worst symptom. */
+  /** The maximum over its symptoms. */
   severity: number;
 }
 
-const EPISODE_HOURS = 1;
+const MAX_EPISODE_HOURS = 1;
 
-export function episodesIn(slots: Slot[]): Episode[] {
+/** `symptoms` must be in ascending time order. */
+export function groupIntoEpisodes(symptoms: Symptom[]): Episode[] {
   const episodes: Episode[] = [];
-  for (const slot of slots) {
-    for (const { at, type, severity } of slot.symptoms) {
-      const open = episodes.at(-1);
-      if (open && hoursBetween(open.at, at) <= EPISODE_HOURS) {
-        if (!open.types.includes(type)) open.types.push(type);
-        open.severity = Math.max(open.severity, severity);
-      } else {
-        episodes.push({ at, slot, types: [type], severity });
-      }
+  for (const { at, type, severity } of symptoms) {
+    const previous = episodes.at(-1);
+    if (previous && hoursBetween(previous.at, at) <= MAX_EPISODE_HOURS) {
+      if (!previous.types.includes(type)) previous.types.push(type);
+      previous.severity = Math.max(previous.severity, severity);
+    } else {
+      episodes.push({ at, types: [type], severity });
     }
   }
   return episodes;

@@ -1,15 +1,16 @@
 import type { TriggerCandidate, TriggerVerdict } from '@/types/triggers';
 
-/** The candidates to show under a verdict. The first of foods always eaten together stands for all. */
-export function shownAs(
+/** Returns the `candidates` with `verdict`, keeping only the first of each `alwaysWith` group. */
+export function selectByVerdict(
   verdict: TriggerVerdict,
   candidates: TriggerCandidate[]
 ): TriggerCandidate[] {
-  return candidates.filter(
-    (candidate, place) =>
-      candidate.verdict === verdict &&
-      !candidate.alwaysWith.some(
-        ({ ingredientId }) => ingredientId === candidates[place - 1]?.ingredientId
-      )
-  );
+  const selected: TriggerCandidate[] = [];
+  const representedIds = new Set<string>();
+  for (const candidate of candidates) {
+    if (candidate.verdict !== verdict || representedIds.has(candidate.ingredientId)) continue;
+    selected.push(candidate);
+    for (const { ingredientId } of candidate.alwaysWith) representedIds.add(ingredientId);
+  }
+  return selected;
 }

@@ -2,47 +2,63 @@ import { median } from 'simple-statistics';
 
 import { hoursBetween } from '@/rules/moments';
 import { SYMPTOM_TYPES, type SymptomType } from '@/types/entries';
-import type { MealOutcome, TriggerCandidate } from '@/types/triggers';
+import type { Moment } from '@/types/time';
+import type { TriggerCandidate, WindowOutcome } from '@/types/triggers';
+
+import { getControlTimes, getOutcome } from './outcomes';
+import type { RankedGroup } from './ranking';
+import type { Timeline } from './timeline';
 
 export type Pattern = Pick<TriggerCandidate, 'linkedSymptomTypes' | 'usualDelayHours' | 'counts'>;
 
-/** A second symptom is named when it is at least this closely tied, beside the first. */
-const SECOND_TYPE_SHARE = 0.4;
+/** A further type is linked when its excess count is at least this fraction of the largest. */
+const MIN_RELATIVE_EXCESS = 0.4;
 
-function followedBy(types: SymptomType[], outcomes: MealOutcome[]): MealOutcome[] {
-  return outcomes.filter(({ symptoms }) => symptoms.some(({ type }) => types.includes(type)));
+function countFollowed(outcomes: WindowOutcome[], types: SymptomType[]): number {
+  return outcomes.filter(({ symptoms }) => symptoms.some(({ type }) => types.includes(type)))
+    .length;
 }
 
-/** The types that followed the food most, beyond how often they came without it. */
-function linkedTypes(withFood: MealOutcome[], without: MealOutcome[]): SymptomType[] {
-  const scale = withFood.length / Math.max(1, without.length);
-  const [first, ...others] = SYMPTOM_TYPES.flatMap((type) => {
-    const seen = followedBy([type], withFood).length;
-    return seen > 0 ? { type, excess: seen - scale * followedBy([type], without).length } : [];
-  }).sort((a, b) => b.excess - a.excess);
-  if (!first) return [];
-  const close = others.filter(
-    ({ excess }) => excess > 1 && excess >= SECOND_TYPE_SHARE * first.excess
+/** Ranks types by excess count: the count in `exposed` minus that expected from `controls`. */
+function findLinkedTypes(exposed: WindowOutcome[], controls: WindowOutcome[]): SymptomType[] {
+  const controlWeight = exposed.length / Math.max(1, controls.length);
+  const [primary, ...others] = SYMPTOM_TYPES.filter((type) => countFollowed(exposed, [type]) > 0)
+    .map((type) => ({
+      type,
+      excess: countFollowed(exposed, [type]) - controlWeight * countFollowed(controls, [type]),
+    }))
+    .sort((a, b) => b.excess - a.excess);
+  if (!primary) return [];
+  const secondary = others.filter(
+    ({ excess }) => excess > 1 && excess >= MIN_RELATIVE_EXCESS * primary.excess
   );
-  return [first, ...close].map(({ type }) => type);
+  return [primary, ...secondary].map(({ type }) => type);
 }
 
-/** What followed a food and what followed the same hours without it, as plain counts. */
-export function patternOf(outcomes: MealOutcome[], otherDays: MealOutcome[]): Pattern {
-  const withFood = outcomes.filter(({ known }) => known);
-  const without = otherDays.filter(({ known }) => known);
-  const types = linkedTypes(withFood, without);
-  const delays = withFood.flatMap(({ meal, symptoms }) => {
-    const first = symptoms.find(({ type }) => types.includes(type));
-    return first ? hoursBetween(meal.at, first.at) : [];
+/** Returns the descriptive statistics that are shown to the user. They do not affect the verdict. */
+export function summarisePattern(
+  { exposures, reactionWindow }: RankedGroup,
+  timeline: Timeline
+): Pattern {
+  function getObservedOutcomes(times: Moment[]): WindowOutcome[] {
+    const outcomes = times.map((time) => getOutcome(time, reactionWindow, timeline));
+    return outcomes.filter(({ isCensored }) => !isCensored);
+  }
+  const exposed = getObservedOutcomes(exposures.map(({ at }) => at));
+  const controls = getObservedOutcomes(getControlTimes(exposures, reactionWindow, timeline));
+
+  const types = findLinkedTypes(exposed, controls);
+  const delays = exposed.flatMap(({ at, symptoms }) => {
+    const firstSymptom = symptoms.find(({ type }) => types.includes(type));
+    return firstSymptom ? [hoursBetween(at, firstSymptom.at)] : [];
   });
   return {
     linkedSymptomTypes: types,
     usualDelayHours: delays.length > 0 ? median(delays) : null,
     counts: {
-      followed: delays.length,
-      known: withFood.length,
-      usualShare: without.length > 0 ? followedBy(types, without).length / without.length : null,
+      followedCount: delays.length,
+      observedCount: exposed.length,
+      baselineRate: controls.length > 0 ? countFollowed(controls, types) / controls.length : null,
     },
   };
 }

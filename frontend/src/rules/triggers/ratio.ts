@@ -1,27 +1,42 @@
 import { sum } from 'simple-statistics';
 
+import { hoursBetween } from '@/rules/moments';
+import type { Meal, Symptom } from '@/types/entries';
 import type { Confidence, TransitProfile, TriggerVerdict } from '@/types/triggers';
 
-// Weights are in tenths, so that a ratio of exactly 0.7 is not lost to rounding.
-const INSIDE_RANGE = 10;
-const OUTSIDE_RANGE = 3;
+import { selectFollowing } from './timeSearch';
 
-/** Each exposure counts once, at its highest weight over the delays of the symptoms after it. */
-export function ratioOf(delaysByExposure: number[][], transit: TransitProfile): number {
-  const isInside = (hours: number): boolean =>
-    hours >= transit.lowHours && hours <= transit.highHours;
-  const weights = delaysByExposure
-    .filter((delays) => delays.length > 0)
-    .map((delays) => (delays.some(isInside) ? INSIDE_RANGE : OUTSIDE_RANGE));
-  return sum(weights) / (INSIDE_RANGE * delaysByExposure.length);
+type TransitRange = Pick<TransitProfile, 'lowHours' | 'highHours'>;
+
+// Weights 1 and 0.3 as integer tenths, so that floating-point error cannot move a ratio below 0.7.
+const INSIDE_RANGE_WEIGHT = 10;
+const OUTSIDE_RANGE_WEIGHT = 3;
+
+function getExposureWeight(exposure: Meal, symptoms: Symptom[], transit: TransitRange): number {
+  const weights = selectFollowing(symptoms, exposure.at).map(({ at }) => {
+    const delayHours = hoursBetween(exposure.at, at);
+    const isInsideRange = delayHours >= transit.lowHours && delayHours <= transit.highHours;
+    return isInsideRange ? INSIDE_RANGE_WEIGHT : OUTSIDE_RANGE_WEIGHT;
+  });
+  return Math.max(0, ...weights);
 }
 
-/** The ratio sets a ceiling, which only a food that stands out can reach. */
-export function confidenceOf(
+/** Each exposure counts once, at its highest weight over the symptoms of the next 48 hours. */
+export function calculateRatio(
+  exposures: Meal[],
+  symptoms: Symptom[],
+  transit: TransitRange
+): number {
+  const weights = exposures.map((exposure) => getExposureWeight(exposure, symptoms, transit));
+  return sum(weights) / (INSIDE_RANGE_WEIGHT * exposures.length);
+}
+
+/** `ratio` and `exposureCount` set the upper bound. `verdict` can only lower the level. */
+export function getConfidence(
   ratio: number,
-  exposures: number,
+  exposureCount: number,
   verdict: TriggerVerdict
 ): Confidence {
-  if (verdict === 'standsOut' && ratio >= 0.7 && exposures >= 5) return 'high';
+  if (verdict === 'standsOut' && ratio >= 0.7 && exposureCount >= 5) return 'high';
   return verdict !== 'noLink' && ratio >= 0.5 ? 'medium' : 'low';
 }

@@ -1,77 +1,56 @@
-import { millisecondsInDay, millisecondsInHour, millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInMinute } from 'date-fns/constants';
 
-import { dayNumber, dayStartWallMs } from '@/rules/days';
+import { dayStartWallMs } from '@/rules/days';
+import { entriesIn } from '@/rules/diaryDays';
+import { byTime, hoursBetween } from '@/rules/moments';
 import type { DiaryDay } from '@/types/diary';
-import type { Entry, Meal, Symptom } from '@/types/entries';
+import type { Meal, Symptom } from '@/types/entries';
 import type { Moment } from '@/types/time';
 
-export const TICKS_AN_HOUR = 2;
-export const TICKS_A_DAY = 24 * TICKS_AN_HOUR;
-const TICK_MS = millisecondsInHour / TICKS_AN_HOUR;
+import { LOOK_BACK_HOURS } from './limits';
+import { estimateWakingHour, HOURS_PER_DAY } from './sleep';
+import { selectBetween } from './timeSearch';
 
-/** A symptom of the small hours is mostly noticed on waking, so midnight to 08:30 is one slot. */
-const NIGHT_TICKS = 8.5 * TICKS_AN_HOUR;
-export const NIGHT = 0;
+/** One logged day. Time outside these periods is missing data, and is never taken as symptom-free. */
+interface ObservationPeriod {
+  at: Moment;
+  durationHours: number;
+}
 
-/** Half an hour of a logged day, or its whole night. */
-export interface Slot {
-  day: number;
-  /** The same for every slot at this time of day. */
-  clock: number;
+/** The input of the analysis. Each list is in ascending time order. */
+export interface Timeline {
+  meals: Meal[];
   symptoms: Symptom[];
+  periods: ObservationPeriod[];
+  wakingHour: number;
 }
 
-/** The slot of each half-hour tick. Unlogged days and the future have none. */
-export type Timeline = Map<number, Slot>;
-
-export function tickOf({ epochMs }: Pick<Moment, 'epochMs'>): number {
-  return Math.floor(epochMs / TICK_MS);
+interface HourInterval {
+  fromHours: number;
+  toHours: number;
 }
 
-function tickAtWall(wallTime: number, { offsetMinutes }: Moment): number {
-  return (wallTime - offsetMinutes * millisecondsInMinute) / TICK_MS;
-}
+export function buildTimeline(days: DiaryDay[], now: Moment, dayStartHour: number): Timeline {
+  const meals = entriesIn(days, 'meal').sort(byTime);
+  const symptoms = entriesIn(days, 'symptom').sort(byTime);
 
-function isEvent(entry: Entry): entry is Meal | Symptom {
-  return entry.kind === 'meal' || entry.kind === 'symptom';
-}
-
-/** Lays the logged days out in elapsed time, with each symptom in its slot. */
-export function timelineOf(days: DiaryDay[], now: Moment, dayStartHour: number): Timeline {
-  const timeline: Timeline = new Map();
-  const events = days.flatMap(({ entries }) => entries.filter(isEvent));
-  const lastTick = Math.max(tickOf(now), tickOf(events.at(-1)?.at ?? now));
-  let place = events[0]?.at ?? now;
-
-  for (const { day: key, entries } of days) {
-    const own = entries.filter(isEvent);
-    const startWall = dayStartWallMs(key, dayStartHour);
-    const start = Math.floor(tickAtWall(startWall, own[0]?.at ?? place));
-    place = own.at(-1)?.at ?? place;
-    const end = Math.min(tickAtWall(startWall + millisecondsInDay, place), lastTick + 1);
-
-    const day = dayNumber(key);
-    for (let tick = start; tick < end; tick += 1) {
-      const clock = (dayStartHour * TICKS_AN_HOUR + tick - start) % TICKS_A_DAY;
-      const slot = { day, clock: clock < NIGHT_TICKS ? NIGHT : clock, symptoms: [] };
-      const previous = timeline.get(tick - 1);
-      timeline.set(tick, previous?.clock === slot.clock ? previous : slot);
-    }
+  const periods: ObservationPeriod[] = [];
+  let { offsetMinutes } = meals[0]?.at ?? now;
+  for (const { day, entries } of days) {
+    // A day with only a "no symptoms" tap has no UTC offset, so it inherits the previous one.
+    offsetMinutes = entries[0]?.at.offsetMinutes ?? offsetMinutes;
+    const epochMs = dayStartWallMs(day, dayStartHour) - offsetMinutes * millisecondsInMinute;
+    const at = { epochMs, offsetMinutes };
+    const elapsedHours = Math.max(0, hoursBetween(at, now));
+    periods.push({ at, durationHours: Math.min(HOURS_PER_DAY, elapsedHours) });
   }
-
-  for (const event of events) {
-    if (event.kind === 'symptom') timeline.get(tickOf(event.at))?.symptoms.push(event);
-  }
-  return timeline;
+  return { meals, symptoms, periods, wakingHour: estimateWakingHour(meals) };
 }
 
-/** The slot of each tick from the first to the last, with a gap where the diary has none. */
-export function slotsBetween(
-  timeline: Timeline,
-  first: number,
-  last: number
-): (Slot | undefined)[] {
-  const slots: (Slot | undefined)[] = [];
-  for (let tick = first; tick <= last; tick += 1) slots.push(timeline.get(tick));
-  return slots;
+/** Returns the logged days that overlap the 48 hours after `origin`, in hours since `origin`. */
+export function getObservedIntervals({ periods }: Timeline, origin: Moment): HourInterval[] {
+  return selectBetween(periods, origin, -HOURS_PER_DAY, LOOK_BACK_HOURS).map((period) => {
+    const fromHours = hoursBetween(origin, period.at);
+    return { fromHours, toHours: fromHours + period.durationHours };
+  });
 }

@@ -1,63 +1,76 @@
 import { mean } from 'simple-statistics';
 
-import { hoursBetween } from '@/rules/moments';
-import type { Meal, Symptom } from '@/types/entries';
+import type { Meal } from '@/types/entries';
 import type { Moment } from '@/types/time';
 import type { TransitProfile, TriggerCandidate } from '@/types/triggers';
 
-import { nearestTo } from './likelyMeal';
-import { soonBefore } from './soonAfter';
+import { findNearestMeal } from './likelyMeal';
+import { LOOK_BACK_HOURS } from './limits';
+import type { Timeline } from './timeline';
+import { selectBetween } from './timeSearch';
 
 export const DEFAULT_TRANSIT = { meanHours: 24, lowHours: 6, highHours: 72 } as const;
-export const TRANSIT_SAMPLES = 5;
-export const TRANSIT_SEVERITY = 5;
-const RANGE_HOURS = 12;
+export const MIN_TRANSIT_SAMPLES = 5;
+export const MIN_TRANSIT_SEVERITY = 5;
+const RANGE_MARGIN_HOURS = 12;
 
-interface Recurring extends Pick<TriggerCandidate, 'usualDelayHours'> {
-  meals: Meal[];
+interface RankedFood extends Pick<TriggerCandidate, 'usualDelayHours'> {
+  exposures: Meal[];
 }
 
 export function isLearned({ sampleCount }: Pick<TransitProfile, 'sampleCount'>): boolean {
-  return sampleCount >= TRANSIT_SAMPLES;
+  return sampleCount >= MIN_TRANSIT_SAMPLES;
 }
 
-/** It comes sooner than any transit, so a confidence that is based on transit would undersell it. */
+/** A delay below every transit range always has weight 0.3, so its ratio understates the link. */
 export function isQuickReaction({ verdict, usualDelayHours }: TriggerCandidate): boolean {
-  return verdict === 'standsOut' && (usualDelayHours ?? Infinity) < DEFAULT_TRANSIT.lowHours;
+  return (
+    verdict === 'standsOut' &&
+    usualDelayHours !== null &&
+    usualDelayHours < DEFAULT_TRANSIT.lowHours
+  );
 }
 
 /**
- * The lag from each strong symptom back to the meal, 6 to 48 hours before it, whose food best recurs
- * before symptoms. `foods` are in that order, best first.
+ * Returns, for each symptom of severity 5 or more, the lag to the meal 6 to 48 hours before it that
+ * contains the highest-ranked of `rankedFoods`.
  */
-export function transitSamples(symptoms: Symptom[], meals: Meal[], foods: Recurring[]): number[] {
+export function collectTransitLags(
+  { meals, symptoms }: Timeline,
+  rankedFoods: RankedFood[]
+): number[] {
   const ranks = new Map<Meal, number>();
-  foods.forEach((food, rank) => {
-    for (const meal of food.meals) if (!ranks.has(meal)) ranks.set(meal, rank);
-  });
-  const rankOf = (meal: Meal): number => ranks.get(meal) ?? foods.length;
+  for (const [rank, { exposures }] of rankedFoods.entries()) {
+    for (const meal of exposures) if (!ranks.has(meal)) ranks.set(meal, rank);
+  }
+  const getRank = (meal: Meal): number => ranks.get(meal) ?? rankedFoods.length;
 
-  return symptoms
-    .filter(({ severity }) => severity >= TRANSIT_SEVERITY)
-    .flatMap((symptom) => {
-      const earlier = soonBefore(symptom.at, meals).filter(
-        (meal) => hoursBetween(meal.at, symptom.at) >= DEFAULT_TRANSIT.lowHours
-      );
-      const best = Math.min(...earlier.map(rankOf));
-      const usualHours = foods[best]?.usualDelayHours ?? DEFAULT_TRANSIT.meanHours;
-      const holding = earlier.filter((meal) => rankOf(meal) === best);
-      return nearestTo(usualHours, symptom, holding)?.delayHours ?? [];
-    });
+  const lags: number[] = [];
+  for (const symptom of symptoms.filter(({ severity }) => severity >= MIN_TRANSIT_SEVERITY)) {
+    const earlierMeals = selectBetween(
+      meals,
+      symptom.at,
+      -LOOK_BACK_HOURS,
+      -DEFAULT_TRANSIT.lowHours
+    );
+    const bestRank = Math.min(...earlierMeals.map(getRank));
+    const bestMeals = earlierMeals.filter((meal) => getRank(meal) === bestRank);
+    const targetHours = rankedFoods[bestRank]?.usualDelayHours ?? DEFAULT_TRANSIT.meanHours;
+    const link = findNearestMeal(bestMeals, symptom, targetHours);
+    if (link) lags.push(link.delayHours);
+  }
+  return lags;
 }
 
-export function transitOf(samples: number[], updatedAt: Moment): TransitProfile {
-  const profile = { ...DEFAULT_TRANSIT, sampleCount: samples.length, updatedAt };
+/** Returns `DEFAULT_TRANSIT` until there are `MIN_TRANSIT_SAMPLES` of `lags`. */
+export function estimateTransit(lags: number[], updatedAt: Moment): TransitProfile {
+  const profile = { ...DEFAULT_TRANSIT, sampleCount: lags.length, updatedAt };
   if (!isLearned(profile)) return profile;
-  const meanHours = mean(samples);
+  const meanHours = mean(lags);
   return {
     ...profile,
     meanHours,
-    lowHours: Math.max(DEFAULT_TRANSIT.lowHours, meanHours - RANGE_HOURS),
-    highHours: Math.min(DEFAULT_TRANSIT.highHours, meanHours + RANGE_HOURS),
+    lowHours: Math.max(DEFAULT_TRANSIT.lowHours, meanHours - RANGE_MARGIN_HOURS),
+    highHours: Math.min(DEFAULT_TRANSIT.highHours, meanHours + RANGE_MARGIN_HOURS),
   };
 }

@@ -1,66 +1,59 @@
-import type { Meal } from '@/types/entries';
-import type { MealOutcome, TriggerVerdict } from '@/types/triggers';
+import type { TriggerVerdict } from '@/types/triggers';
 import type { Work } from '@/types/work';
 
-import { baselineOf, type RatedEpisode } from './baseline';
-import { type Evidence, weighEvidence } from './evidence';
-import { mealsMovedToOtherDays, outcomeOf } from './outcomes';
-import { type FoodSet, foodSetsIn } from './regularFoods';
-import { isPlainCase } from './shortDiary';
+import { type Episode, groupIntoEpisodes } from './episodes';
+import { groupFoods } from './foodGroups';
+import { type RankedGroup, rankFoodGroups } from './ranking';
+import { findSoleExplanation, selectUnexplained } from './shortDiary';
 import type { Timeline } from './timeline';
 
-type Weighed = FoodSet & Evidence;
-export type Judged = Weighed & { verdict: TriggerVerdict };
-
-/** The more foods are tried, the likelier that one fits by luck, so the bar rises with their number. */
-const STANDS_OUT_ODDS_A_FOOD = 2.5;
-const FEWEST_FOODS = 10;
-const LEANING_ODDS = 3;
-const MOST_LEANING = 3;
-
-function* weighAll(sets: FoodSet[], timeline: Timeline, episodes: RatedEpisode[]): Work<Weighed[]> {
-  const weighed: Weighed[] = [];
-  for (const set of sets) {
-    yield;
-    weighed.push({ ...set, ...weighEvidence(set.meals, timeline, episodes) });
-  }
-  return weighed.sort((a, b) => b.odds - a.odds || a.meals.length - b.meals.length);
+export interface ClassifiedGroup extends RankedGroup {
+  verdict: TriggerVerdict;
 }
 
-function unexplained(episodes: RatedEpisode[], outcomes: MealOutcome[]): RatedEpisode[] {
-  const explained = new Set(
-    outcomes.flatMap(({ symptoms }) => symptoms.map(({ at }) => at.epochMs))
-  );
-  return episodes.filter(({ at }) => !explained.has(at.epochMs));
+const MIN_STANDS_OUT_BAYES_FACTOR = 20;
+const MIN_LEANING_BAYES_FACTOR = 3;
+const MIN_LEANING_EPISODES = 2;
+const MAX_LEANING_COUNT = 3;
+
+function isLeaning(
+  { logBayesFactor, exposures, reactionWindow }: RankedGroup,
+  episodes: Episode[]
+): boolean {
+  if (logBayesFactor < Math.log(MIN_LEANING_BAYES_FACTOR)) return false;
+  const unexplained = selectUnexplained(episodes, exposures, reactionWindow);
+  return episodes.length - unexplained.length >= MIN_LEANING_EPISODES;
 }
 
 /**
- * Judges the foods, best first. One that stands out takes its symptoms with it, and the rest are
- * weighed again on what is left, so that a food is not blamed for the company it keeps.
+ * Classifies every food by forward selection, and returns them best first. The episodes of a food
+ * that stands out are removed before the others are ranked again, which controls for confounding
+ * between foods in the same meals.
  */
-export function* judgeFoods(meals: Meal[], days: number[], timeline: Timeline): Work<Judged[]> {
-  const sets = foodSetsIn(meals);
-  const bar = STANDS_OUT_ODDS_A_FOOD * Math.max(sets.length, FEWEST_FOODS);
+export function* classifyFoods(timeline: Timeline): Work<ClassifiedGroup[]> {
+  const groups = groupFoods(timeline.meals);
+  // Multiple-comparison correction: each food has prior odds of 1 to `groups.length`.
+  const threshold = Math.max(MIN_STANDS_OUT_BAYES_FACTOR, groups.length);
+  const isAboveThreshold = (group: RankedGroup): boolean =>
+    group.logBayesFactor >= Math.log(threshold);
   yield;
-  let episodes = baselineOf(timeline, meals);
-  let waiting = yield* weighAll(sets, timeline, episodes);
-  const standing: Judged[] = [];
 
-  for (let [best] = waiting; best; [best] = waiting) {
-    const { range } = best;
-    const outcomes = best.meals.map((meal) => outcomeOf(meal, range, timeline));
-    episodes = unexplained(episodes, outcomes);
-    const isPlain =
-      standing.length === 0 &&
-      isPlainCase(outcomes, episodes, mealsMovedToOtherDays(best.meals, days, timeline));
-    if (best.odds < bar && !isPlain) break;
-    standing.push({ ...best, verdict: 'standsOut' });
-    waiting = yield* weighAll(waiting.slice(1), timeline, episodes);
+  const classified: ClassifiedGroup[] = [];
+  let episodes = groupIntoEpisodes(timeline.symptoms);
+  let ranking = yield* rankFoodGroups(groups, episodes, timeline);
+  let selected = ranking.find(isAboveThreshold) ?? findSoleExplanation(ranking, episodes, timeline);
+  while (selected) {
+    classified.push({ ...selected, verdict: 'standsOut' });
+    const { exposures, reactionWindow } = selected;
+    const remaining = ranking.filter((group) => group.exposures !== exposures);
+    episodes = selectUnexplained(episodes, exposures, reactionWindow);
+    ranking = yield* rankFoodGroups(remaining, episodes, timeline);
+    selected = ranking.find(isAboveThreshold);
   }
 
-  const rest = waiting.map((set, place): Judged => {
-    const leans = place < MOST_LEANING && set.odds >= LEANING_ODDS;
-    return { ...set, verdict: leans ? 'leans' : 'noLink' };
-  });
-  return [...standing, ...rest];
+  for (const [index, group] of ranking.entries()) {
+    const verdict = index < MAX_LEANING_COUNT && isLeaning(group, episodes) ? 'leans' : 'noLink';
+    classified.push({ ...group, verdict });
+  }
+  return classified;
 }

@@ -6,7 +6,7 @@ import { useStack } from '@/hooks/useStack';
 import type { ProgramFindings } from '@/rules/program/findings';
 import { FEATURE_PITCHES } from '@/screens/paywall/features';
 import { describeSuspect } from '@/screens/reintroduction/challengeText';
-import { triggerTitle } from '@/utils/describeTrigger';
+import { formatTriggerTitle } from '@/utils/describeTrigger';
 
 interface FindingsProps {
   title: string;
@@ -31,7 +31,7 @@ export function Findings({ title, findings }: FindingsProps): ReactElement | nul
         <ListRow
           key={candidate.ingredientId}
           emblem={FEATURE_PITCHES.triggers.emblem}
-          title={triggerTitle(candidate)}
+          title={formatTriggerTitle(candidate)}
           subtitle={describeSuspect(candidate)}
           onPress={() => stack.navigate('TriggerDetail', { ingredientId: candidate.ingredientId })}
         />

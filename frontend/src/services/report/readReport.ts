@@ -18,7 +18,7 @@ export interface ReportSources extends ChallengeSources {
   time: { getState(): { today: DayKey } };
   foods: { getState(): { findFood: FindFood } };
   premium: { getState(): { premium: boolean } };
-  triggers: { current(): Promise<TriggerAnalysis> };
+  triggers: { getAnalysis(): Promise<TriggerAnalysis> };
 }
 
 export async function readReport(
@@ -32,7 +32,7 @@ export async function readReport(
   const days = await readPeriod(sources.diary, range, onProgress);
   const summary = summarisePeriod(days);
   const healthLinks = await readHealthLinks(sources, range.to);
-  const triggers = premium ? await sources.triggers.current() : null;
+  const triggers = premium ? await sources.triggers.getAnalysis() : null;
   const challenges = premium ? await readChallenges(sources) : [];
   return {
     range,

@@ -2,7 +2,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 import { chunk } from 'simple-statistics';
 
 import { wallMs } from '@/rules/moments';
-import { inWindow } from '@/rules/triggers/limits';
+import { selectAnalysedDays } from '@/rules/triggers/limits';
 import { selectBasis, selectLoggedDays } from '@/services/database/scoreRepository';
 import { selectRevision } from '@/services/database/triggerRepository';
 import type { Diary } from '@/services/diary/diary';
@@ -14,25 +14,25 @@ export interface TriggerInputs {
   days: DayKey[];
   dayStartHour: number;
   now: Moment;
-  /** Names all that an analysis depends on: the meals and symptoms, the logged days and the hour. */
-  stamp: string;
+  /** Covers every input of the analysis. It includes the hour of `now`, which decides censoring. */
+  cacheKey: string;
 }
 
 const DAYS_PER_READ = 30;
 
 export async function selectInputs(sql: Sql, now: Moment): Promise<TriggerInputs> {
-  const days = inWindow(await selectLoggedDays(sql));
+  const days = selectAnalysedDays(await selectLoggedDays(sql));
   const { dayStartHour } = await selectBasis(sql);
   const hour = Math.floor(wallMs(now) / millisecondsInHour);
-  const stamp = [await selectRevision(sql), dayStartHour, hour, ...days].join();
-  return { days, dayStartHour, now, stamp };
+  const cacheKey = [await selectRevision(sql), dayStartHour, hour, ...days].join();
+  return { days, dayStartHour, now, cacheKey };
 }
 
-/** In short reads, so that a save never waits long for its turn. */
-export async function readWindow(diary: Diary, { days }: TriggerInputs): Promise<DiaryDay[]> {
-  const read: DiaryDay[] = [];
-  for (const piece of chunk(days, DAYS_PER_READ)) {
-    read.push(...(await diary.readDays({ from: piece[0]!, to: piece.at(-1)! })));
+/** Reads in batches of `DAYS_PER_READ`, so that a save is not queued behind one long read. */
+export async function readAnalysedDays(diary: Diary, { days }: TriggerInputs): Promise<DiaryDay[]> {
+  const diaryDays: DiaryDay[] = [];
+  for (const batch of chunk(days, DAYS_PER_READ)) {
+    diaryDays.push(...(await diary.readDays({ from: batch[0]!, to: batch.at(-1)! })));
   }
-  return read;
+  return diaryDays;
 }

@@ -24,7 +24,7 @@ async function readDiaryExport(runtime: Runtime, onProgress: OnProgress): Promis
     scores: from && to ? await runtime.diary.readScores({ from, to }) : [],
     challenges: await readChallenges(runtime),
     programs: await readPrograms(runtime),
-    analysis: hasHadPremium ? await runtime.triggers.current() : null,
+    analysis: hasHadPremium ? await runtime.triggers.getAnalysis() : null,
   };
 }
 

@@ -1,5 +1,5 @@
-// SQLite itself renews the revision with every change to a meal or a symptom, so no code path can
-// leave an analysis looking current when it is not.
+// SQL triggers replace the revision token on every insert or delete of a meal or symptom (an edit is
+// both), so no write path can skip invalidating the cached analysis.
 export const triggerTables = `
 CREATE TABLE trigger_revision (token TEXT NOT NULL);
 
@@ -16,9 +16,9 @@ END;
 
 CREATE TABLE transit_profile (
   only_row INTEGER PRIMARY KEY CHECK (only_row = 1),
-  stamp TEXT NOT NULL,
+  cache_key TEXT NOT NULL,
   body TEXT NOT NULL
 );
 
-CREATE TABLE trigger_candidates (place INTEGER PRIMARY KEY, body TEXT NOT NULL);
+CREATE TABLE trigger_candidates (rank INTEGER PRIMARY KEY, body TEXT NOT NULL);
 `;

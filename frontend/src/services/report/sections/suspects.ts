@@ -1,5 +1,5 @@
 import { latestResultOf } from '@/rules/reintroduction/status';
-import { shownAs } from '@/rules/triggers/grouping';
+import { selectByVerdict } from '@/rules/triggers/grouping';
 import { WINDOW_DAYS } from '@/rules/triggers/limits';
 import type { CareReport } from '@/types/report';
 import type { TriggerCandidate, TriggerVerdict } from '@/types/triggers';
@@ -49,7 +49,7 @@ export function renderSuspects(report: CareReport): Html | null {
 
   const blocks: Html[] = [];
   for (const verdict of LISTED_VERDICTS) {
-    const rows = shownAs(verdict, candidates).map((suspect) => buildRow(report, suspect));
+    const rows = selectByVerdict(verdict, candidates).map((suspect) => buildRow(report, suspect));
     if (rows.length === 0) continue;
     blocks.push(renderBlock(VERDICT_HEADINGS[verdict], renderTable(COLUMNS, rows)));
   }

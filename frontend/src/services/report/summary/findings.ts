@@ -1,6 +1,6 @@
 import { GROUP_LABELS, SYMPTOM_LABELS } from '@/config/labels';
 import { isFinding } from '@/rules/health/sameFinding';
-import { shownAs } from '@/rules/triggers/grouping';
+import { selectByVerdict } from '@/rules/triggers/grouping';
 import type { CareReport } from '@/types/report';
 import type { FoodSummary, StoolSummary, SymptomSummary } from '@/types/trends';
 import { getMeasureName } from '@/utils/describeHealth';
@@ -54,7 +54,7 @@ function describeAlerts({ alerts }: CareReport): string {
 
 function describeTriggers({ triggers }: CareReport): string {
   if (!triggers) return '';
-  const phrases = shownAs('standsOut', triggers.candidates).map((suspect) => {
+  const phrases = selectByVerdict('standsOut', triggers.candidates).map((suspect) => {
     const ambiguity = suspect.alwaysWith.length > 0 ? ' or a food eaten with it' : '';
     return `${inSentence(suspect.name)}${ambiguity} (${inSentence(describeConfidence(suspect))})`;
   });
