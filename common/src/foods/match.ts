@@ -1,5 +1,6 @@
 import { parseQuery, type QueryWord } from './query';
 import type { IndexedName, SearchIndex } from './searchIndex';
+import { SIMILARITY } from './spelling';
 import { normaliseText } from './words';
 
 export interface Match {
@@ -24,6 +25,7 @@ const WEIGHTS = {
   optionalWord: 0.9,
   primaryName: 0.5,
   headNoun: 0.3,
+  wholeNameWithHeadNoun: 3.5,
   sameFirstWord: 0.2,
 };
 
@@ -35,6 +37,7 @@ function calculateMean(values: number[]): number {
 function matchName(name: IndexedName, query: QueryWord[], queryText: string): Match | undefined {
   const nameSimilarities = name.terms.map(() => 0);
   const querySimilarities: number[] = [];
+  let headSimilarity = 0;
   let bonus = name.isAlias ? 0 : WEIGHTS.primaryName;
   for (const { similarities, isOptional, isRequired, isHeadNoun } of query) {
     const termIndex = name.terms.findIndex(
@@ -45,23 +48,23 @@ function matchName(name: IndexedName, query: QueryWord[], queryText: string): Ma
     else if (isRequired) return undefined;
     if (isOptional) bonus += similarity * WEIGHTS.optionalWord;
     else querySimilarities.push(similarity);
-    if (isHeadNoun) {
-      // The head noun counts twice towards query coverage.
-      querySimilarities.push(similarity);
-      bonus += similarity * WEIGHTS.headNoun;
-    }
+    if (isHeadNoun) headSimilarity = similarity;
   }
+  bonus += headSimilarity * WEIGHTS.headNoun;
   if (name.normalisedText === queryText) bonus += WEIGHTS.exactText;
   if (query[0]?.similarities.has(name.terms[0] ?? '')) bonus += WEIGHTS.sameFirstWord;
 
   const matchedWordCount = nameSimilarities.filter(Boolean).length;
+  const isWholeName = matchedWordCount === name.terms.length;
+  // Ranks hummus above red pepper for the query "red pepper hummus".
+  if (isWholeName && headSimilarity === SIMILARITY.exact) bonus += WEIGHTS.wholeNameWithHeadNoun;
   const nameCoverage = calculateMean(nameSimilarities);
   const queryCoverage = calculateMean(querySimilarities);
   return {
     name,
     minSimilarity: Math.min(...querySimilarities),
     matchedWordCount,
-    isWholeName: matchedWordCount === name.terms.length,
+    isWholeName,
     hasHeadNoun: nameSimilarities.at(-1) !== 0,
     nameCoverage,
     score: WEIGHTS.queryCoverage * queryCoverage + WEIGHTS.nameCoverage * nameCoverage + bonus,
@@ -101,6 +104,6 @@ export function findMatches(text: string, index: SearchIndex): Match[] {
     (name) => matchName(name, query, queryText) ?? []
   );
   return dropWeakMatches(matches).sort(
-    (a, b) => b.score - a.score || a.name.tableIndex - b.name.tableIndex
+    (a, b) => b.score - a.score || a.name.popularityRank - b.name.popularityRank
   );
 }

@@ -15,7 +15,7 @@ export interface QueryWord {
 
 const MAX_WORD_COUNT = 10;
 const MIN_PART_LENGTH = 3;
-const CLAUSE_SEPARATOR = /,| \(| (?:with|w\/|in|on) /i;
+const CLAUSE_SEPARATOR = /,| \(| (?:with|w\/|and|in|on) /i;
 const NEGATING_TERMS = [...NEGATING_WORDS].map(stemWord);
 const FREE_TERM = stemWord('free');
 
@@ -46,7 +46,7 @@ function splitCompound(word: string, index: SearchIndex): string[] {
   if (isIndexed(word, index) || isModifier(word)) return [word];
   for (let offset = MIN_PART_LENGTH; offset <= word.length - MIN_PART_LENGTH; offset += 1) {
     const parts = [word.slice(0, offset), word.slice(offset)];
-    if (parts.every((part) => isIndexed(part, index))) return parts;
+    if (parts.every((part) => index.vocabulary.has(part))) return parts;
   }
   return [word];
 }

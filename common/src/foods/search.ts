@@ -1,14 +1,12 @@
 import { findMatches, type Match } from './match';
-import { getFoodOrDish, listSearchResults } from './results';
-import { addToIndex, createSearchIndex, type SearchIndex } from './searchIndex';
+import { getFoodOrDish } from './results';
+import { createSearchIndex, indexTable, type SearchIndex } from './searchIndex';
 import { SIMILARITY } from './spelling';
-import type { Food, FoodTable, SearchResult } from './types';
+import type { FoodTable, SearchResult } from './types';
 
 export interface FoodSearch {
   /** Returns results best first. Close matches whose id is in `recentIds` rank above the rest. */
   search(query: string, recentIds?: string[]): SearchResult[];
-  /** Returns the food that `label` names exactly: no typo, no prefix and no unmatched food word. */
-  identify(label: string): Food | undefined;
   /** Builds the index ahead of the first search, yielding after each food or dish. */
   prepareIndex(): Generator<void, void, void>;
 }
@@ -30,40 +28,32 @@ function findRecentMatches(matches: Match[], recentIds: Set<string>): Match[] {
   );
 }
 
+/** Keeps only the first match of each food or dish. */
+function listUniqueResults(matches: Match[]): SearchResult[] {
+  const resultsById = new Map<string, SearchResult>();
+  for (const { name } of matches) {
+    const { id } = getFoodOrDish(name.result);
+    if (!resultsById.has(id)) resultsById.set(id, name.result);
+  }
+  return [...resultsById.values()];
+}
+
 /** The index is built lazily, by `prepareIndex` or by the first search. */
 export function createFoodSearch(table: FoodTable): FoodSearch {
   const index = createSearchIndex();
-  const results = listSearchResults(table);
-  let indexedCount = 0;
+  const indexingSteps = indexTable(index, table);
 
-  function indexNextResult(): void {
-    const result = results[indexedCount];
-    if (result) addToIndex(index, result, indexedCount);
-    indexedCount += 1;
-  }
-
-  function getCompleteIndex(): SearchIndex {
-    while (indexedCount < results.length) indexNextResult();
+  function completeIndex(): SearchIndex {
+    let step = indexingSteps.next();
+    while (!step.done) step = indexingSteps.next();
     return index;
   }
 
   return {
     search(query, recentIds = []) {
-      const matches = findMatches(query, getCompleteIndex());
-      const rankedMatches = [...findRecentMatches(matches, new Set(recentIds)), ...matches];
-      return [...new Set(rankedMatches.map((match) => match.name.result))];
+      const matches = findMatches(query, completeIndex());
+      return listUniqueResults([...findRecentMatches(matches, new Set(recentIds)), ...matches]);
     },
-    identify(label) {
-      const [bestMatch] = findMatches(label, getCompleteIndex());
-      if (bestMatch?.minSimilarity !== SIMILARITY.exact || !bestMatch.isWholeName) return undefined;
-      const { result } = bestMatch.name;
-      return result.kind === 'food' ? result.food : undefined;
-    },
-    *prepareIndex() {
-      while (indexedCount < results.length) {
-        indexNextResult();
-        yield;
-      }
-    },
+    prepareIndex: () => indexingSteps,
   };
 }

@@ -1,6 +1,6 @@
 import { SYNONYMS } from './lexicon';
-import { getFoodOrDish } from './results';
-import type { SearchResult } from './types';
+import { getFoodOrDish, listSearchResults } from './results';
+import type { FoodTable, SearchResult } from './types';
 import { normaliseText, splitWords, stemWord } from './words';
 
 /** One name or alias of a food or dish. */
@@ -9,8 +9,8 @@ export interface IndexedName {
   normalisedText: string;
   terms: string[];
   isAlias: boolean;
-  /** Breaks ties, because the table lists the more common of two similar foods first. */
-  tableIndex: number;
+  /** Breaks ties between equal scores. 0 is the most common food. */
+  popularityRank: number;
 }
 
 /** Maps every word of every indexed name to its term. */
@@ -35,12 +35,38 @@ export function createSearchIndex(): SearchIndex {
   return index;
 }
 
-export function addToIndex(index: SearchIndex, result: SearchResult, tableIndex: number): void {
+function addToIndex(index: SearchIndex, result: SearchResult, popularityRank: number): void {
   const { name, aliases } = getFoodOrDish(result);
   for (const text of [name, ...aliases]) {
     const normalisedText = normaliseText(text);
     const terms = splitWords(normalisedText).map((word) => addWord(index, word));
-    const indexedName = { result, normalisedText, terms, isAlias: text !== name, tableIndex };
+    const isAlias = text !== name;
+    const indexedName = {
+      result: isAlias ? { ...result, matchedAlias: text } : result,
+      normalisedText,
+      terms,
+      isAlias,
+      popularityRank,
+    };
     for (const term of terms) index.namesByTerm.get(term)?.push(indexedName);
+  }
+}
+
+/** Estimates popularity as the number of dishes that contain a food. Ties keep table order. */
+function sortByPopularity(table: FoodTable): SearchResult[] {
+  const dishCounts = new Map<string, number>();
+  for (const { foodId } of table.dishes.flatMap((dish) => dish.ingredients)) {
+    dishCounts.set(foodId, (dishCounts.get(foodId) ?? 0) + 1);
+  }
+  const countDishes = (result: SearchResult): number =>
+    dishCounts.get(getFoodOrDish(result).id) ?? 0;
+  return listSearchResults(table).sort((a, b) => countDishes(b) - countDishes(a));
+}
+
+/** Adds every food and dish of `table` to `index`, yielding after each. */
+export function* indexTable(index: SearchIndex, table: FoodTable): Generator<void, void, void> {
+  for (const [popularityRank, result] of sortByPopularity(table).entries()) {
+    addToIndex(index, result, popularityRank);
+    yield;
   }
 }

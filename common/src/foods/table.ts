@@ -23,7 +23,7 @@ import sweeteners from '../../assets/foods/sweeteners.json';
 import vegetables from '../../assets/foods/vegetables.json';
 
 /** A checksum of `FOODS` and `DISHES`, verified by a test. The app reseeds SQLite when it changes. */
-export const TABLE_CHECKSUM = '0';
+export const TABLE_CHECKSUM = '0f7c87159aec';
 
 const RECORDS_BY_CATEGORY = {
   vegetables,

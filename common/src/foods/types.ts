@@ -64,4 +64,7 @@ export interface FoodTable {
   dishes: Dish[];
 }
 
-export type SearchResult = { kind: 'food'; food: Food } | { kind: 'dish'; dish: Dish };
+/** `matchedAlias` is set when the query matched an alias instead of the name. */
+export type SearchResult =
+  | { kind: 'food'; food: Food; matchedAlias?: string }
+  | { kind: 'dish'; dish: Dish; matchedAlias?: string };

@@ -8,8 +8,7 @@ import { cautionsFor } from '@/rules/cautions';
 import { rateResult } from '@/rules/foodResults';
 import { space } from '@/theme';
 import type { Condition } from '@/types/settings';
-import { describeDish, describeFood } from '@/utils/describeFood';
-import { getFoodOrDish } from '@tumwell/common/foods/results';
+import { describeDish, describeFood, formatResultName } from '@/utils/describeFood';
 import type { FindFood, SearchResult } from '@tumwell/common/foods/types';
 
 import { CATEGORY_EMBLEMS } from './categoryEmblems';
@@ -45,7 +44,7 @@ export const FoodRow = memo(function FoodRow({
   return (
     <ListRow
       emblem={variant === 'default' ? CATEGORY_EMBLEMS[category] : undefined}
-      title={getFoodOrDish(result).name}
+      title={formatResultName(result)}
       subtitle={isFood ? describeFood(result.food, grams) : describeDish(result.dish, findFood)}
       trailing={<LevelPill level={level} />}
       onPress={() => onPress(result, grams)}
