@@ -1,5 +1,6 @@
 import type { ScorePart } from '@/types/diary';
 import type { BristolType, EntryKind, SymptomType } from '@/types/entries';
+import type { HealthKind } from '@/types/health';
 import type { Condition, VolumeUnit } from '@/types/settings';
 import type { FodmapGroup, FodmapLevel } from '@tumwell/common/fodmap';
 
@@ -72,6 +73,15 @@ export const CONDITION_LABELS: Record<Condition, string> = {
   crohns: 'Crohn’s disease',
   gerd: 'Reflux (GERD)',
   sensitivities: 'Food sensitivities',
+};
+
+export const HEALTH_KIND_LABELS: Record<HealthKind, string> = {
+  sleep: 'Sleep',
+  steps: 'Steps',
+  exercise: 'Exercise',
+  restingHr: 'Resting heart rate',
+  averageHr: 'Heart rate',
+  hrv: 'Heart rate variability',
 };
 
 export const VOLUME_UNIT_LABELS: Record<VolumeUnit, string> = { ml: 'ml', flOz: 'fl oz' };

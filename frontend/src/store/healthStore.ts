@@ -11,93 +11,106 @@ import type { Core } from './core';
 export interface HealthState extends SyncResult {
   /** From 0 to 1 while a sync runs, and null otherwise. */
   progress: number | null;
-  /** When the store last gave any data. */
+  /** When the health store last returned any data. */
   lastSynced: Moment | null;
-  /** Asks for permission, and resolves to whether it was given. The first sync then runs unawaited. */
-  turnOn(): Promise<boolean>;
-  turnOff(): Promise<void>;
-  /** Joins the sync that is running, if one is. */
-  sync(): Promise<void>;
+  /** Requests permission and resolves to whether it was granted. Does not await the first sync. */
+  enableSync(): Promise<boolean>;
+  /** Concurrent calls share one run. Does nothing while sync is disabled. */
+  syncSamples(): Promise<void>;
   removeSamples(): Promise<void>;
 }
 
 export type HealthStore = StoreApi<HealthState>;
 
-const AT_REST = { problem: null, outcomes: {}, progress: null };
+const IDLE_STATE = { problem: null, outcomes: {}, progress: null };
 
 export async function openHealthStore(core: Core): Promise<HealthStore> {
   const { db, ports, settings, lifecycle } = core;
-  const isOn = (): boolean => settings.getState().settings.healthSync;
-  let running: { done: Promise<void>; controller: AbortController } | null = null;
+  const isEnabled = (): boolean => settings.getState().settings.healthSync;
+  let activeSync: { promise: Promise<void>; controller: AbortController } | null = null;
 
-  async function run(signal: AbortSignal): Promise<void> {
-    const result = await syncHealth({ db, ports, signal }, (progress) => set({ progress }));
+  async function runSync(signal: AbortSignal): Promise<void> {
+    store.setState({ progress: 0 });
+    const result = await syncHealth({ db, ports, signal }, (progress) =>
+      store.setState({ progress })
+    );
     if (signal.aborted) return;
-    running = null;
-    const foundData = Object.values(result.outcomes).includes('read');
-    set({ ...result, progress: null, ...(foundData && { lastSynced: ports.clock.now() }) });
+    activeSync = null;
+    const hasData = Object.values(result.outcomes).includes('read');
+    const lastSynced = hasData ? ports.clock.now() : store.getState().lastSynced;
+    store.setState({ ...result, progress: null, lastSynced });
   }
 
-  async function sync(): Promise<void> {
-    if (!isOn()) return;
-    const controller = new AbortController();
-    running ??= { controller, done: run(controller.signal) };
-    await running.done;
+  async function syncSamples(): Promise<void> {
+    if (!isEnabled()) return;
+    if (!activeSync) {
+      const controller = new AbortController();
+      activeSync = { controller, promise: runSync(controller.signal) };
+    }
+    await activeSync.promise;
   }
 
-  function stop(): void {
-    running?.controller.abort();
-    running = null;
-    set(AT_REST);
+  function cancelSync(): void {
+    activeSync?.controller.abort();
+    activeSync = null;
+    store.setState(IDLE_STATE);
   }
 
-  function restart(): void {
-    stop();
-    inBackground(sync());
+  function restartSync(): void {
+    cancelSync();
+    inBackground(syncSamples());
   }
 
-  async function accept(access: HealthAccess): Promise<boolean> {
+  async function applyAccess(access: HealthAccess): Promise<boolean> {
     if (access.granted.length === 0) {
-      set({ problem: access.store === 'ready' ? 'denied' : access.store });
+      const denial = isEnabled() ? 'revoked' : 'denied';
+      store.setState({ problem: access.store === 'ready' ? denial : access.store });
       return false;
     }
-    if (isOn()) restart();
+    if (isEnabled()) restartSync();
     else await settings.getState().change({ healthSync: true });
     return true;
   }
 
-  /** The user may be back from installing the store, or from allowing access in it. */
-  async function resumeTurningOn(): Promise<void> {
+  async function enableSync(): Promise<boolean> {
+    try {
+      return await applyAccess(await ports.health.requestAccess());
+    } catch {
+      store.setState({ problem: 'failed' });
+      return false;
+    }
+  }
+
+  /** After a failed `enableSync`, the user may have installed the store or granted access in it. */
+  async function recheckAccess(): Promise<void> {
     const { problem } = store.getState();
     if (problem === null) return;
     const access = await ports.health.checkAccess();
-    if (problem === 'denied') await accept(access);
-    else if (access.store === 'ready') set(AT_REST);
+    if (problem === 'denied') await applyAccess(access);
+    else if (access.store === 'ready') store.setState(IDLE_STATE);
   }
 
   async function removeSamples(): Promise<void> {
-    stop();
+    cancelSync();
     await db.write(['health'], deleteHealthData);
-    set({ lastSynced: null });
+    store.setState({ lastSynced: null });
   }
 
-  const lastReads = Object.values(await db.read(selectLastReads));
+  const lastReadTimes = Object.values(await db.read(selectLastReads));
   const store: HealthStore = createStore<HealthState>(() => ({
-    ...AT_REST,
-    lastSynced: lastReads.length > 0 ? ports.clock.at(Math.max(...lastReads)) : null,
-    turnOn: async () => accept(await ports.health.requestAccess()),
-    turnOff: () => settings.getState().change({ healthSync: false }),
-    sync,
+    ...IDLE_STATE,
+    lastSynced: lastReadTimes.length > 0 ? ports.clock.at(Math.max(...lastReadTimes)) : null,
+    enableSync,
+    syncSamples,
     removeSamples,
   }));
-  const set = store.setState;
 
   settings.subscribe((next, previous) => {
-    if (next.settings.healthSync !== previous.settings.healthSync) restart();
+    if (next.settings.healthSync !== previous.settings.healthSync) restartSync();
   });
-  lifecycle.foreground.on(() => (isOn() ? sync() : resumeTurningOn()));
-  lifecycle.tick.on(() => store.getState().problem === 'locked' && sync());
-  // A write of ours may have been queued behind the one that emptied the tables.
+  lifecycle.foreground.on(() => (isEnabled() ? syncSamples() : recheckAccess()));
+  lifecycle.tick.on(() => store.getState().problem === 'locked' && syncSamples());
+  // A sync write may be queued behind the write that emptied the tables.
   lifecycle.erase.on(removeSamples);
   return store;
 }

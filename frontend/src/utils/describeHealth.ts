@@ -1,8 +1,9 @@
 import { minutesInHour } from 'date-fns/constants';
 
+import type { Figure } from '@/rules/health/figures';
 import type { HealthBasis, HealthMetric, Measure } from '@/types/health';
 
-import { countOf } from './format';
+import { countOf, formatNumber } from './format';
 
 interface MeasureNames {
   full: string;
@@ -49,4 +50,9 @@ const FORMATTERS: Record<HealthMetric, (value: number) => string> = {
 /** "7 h 24", "6,210 steps", "35 min", "61 bpm" or "44 ms". */
 export function formatMeasure(metric: HealthMetric, value: number): string {
   return FORMATTERS[metric](Math.round(value));
+}
+
+/** As `formatMeasure`, without the word "steps", for a value shown beside its measure's name. */
+export function formatFigure({ metric, value }: Figure): string {
+  return metric === 'steps' ? formatNumber(Math.round(value)) : formatMeasure(metric, value);
 }

@@ -69,10 +69,15 @@ function describeRatio(ratio: number): string {
   return 'more than 5 times as strong';
 }
 
+/** A caption for a link whose verdict is `none` or `tooFewDays`. */
+export function describeNonFinding({ verdict, pairedDays }: HealthLink): string {
+  if (verdict === 'tooFewDays') return `${pairedDays} of ${MIN_PAIRED_DAYS} days needed`;
+  return `No clear link in ${countOf(pairedDays, 'day')}`;
+}
+
 /** One sentence for a link of any verdict. */
 export function describeLink(link: HealthLink): string {
-  if (link.verdict === 'tooFewDays') return `${link.pairedDays} of ${MIN_PAIRED_DAYS} days needed.`;
-  if (!isFinding(link)) return `No clear link in ${countOf(link.pairedDays, 'day')}.`;
+  if (!isFinding(link)) return `${describeNonFinding(link)}.`;
 
   const worseLoad = link.groups[link.worseWhen].meanLoad;
   const betterLoad = link.groups[getOppositeSide(link.worseWhen)].meanLoad;

@@ -7,16 +7,18 @@ import { Text } from './Text';
 
 interface FigureTilesProps {
   figures: { value: string; label: string }[];
+  /** Smaller values and no side padding, so that four tiles fit a 320-point screen. */
+  compact?: boolean;
 }
 
 /** Renders `figures` as one row of equal-width tiles. Each `label` must be unique. */
-export function FigureTiles({ figures }: FigureTilesProps): ReactElement {
+export function FigureTiles({ figures, compact = false }: FigureTilesProps): ReactElement {
   const styles = useStyles();
   return (
     <View style={styles.row}>
       {figures.map(({ value, label }) => (
-        <View key={label} accessible style={styles.tile}>
-          <Text variant="section" color="accent" centered>
+        <View key={label} accessible style={[styles.tile, compact && styles.compactTile]}>
+          <Text variant={compact ? 'strong' : 'section'} color="accent" centered>
             {value}
           </Text>
           <Text variant="tiny" color="secondary" centered>
@@ -37,4 +39,5 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radius.card,
     backgroundColor: colors.accentTint,
   },
+  compactTile: { paddingHorizontal: 0 },
 }));

@@ -1,14 +1,18 @@
 import type { ReactElement } from 'react';
 
 import type { ListRowProps } from '@/components/base/ListRow';
+import { Notice } from '@/components/base/Notice';
+import { HEALTH_EMBLEM, METRIC_EMBLEMS } from '@/components/health/emblems';
 import { useRuntime } from '@/hooks/useRuntime';
+import { useSettings } from '@/hooks/useSettings';
+import { SyncStatusNotice } from '@/screens/healthSync/SyncStatusNotice';
 
 import { PermissionStep } from './PermissionStep';
 import type { StepProps } from './StepPage';
 
 const REASONS: ListRowProps[] = [
   {
-    emblem: { icon: 'moon-outline', tone: 'indigo' },
+    emblem: METRIC_EMBLEMS.sleep,
     title: 'Five measures',
     subtitle: 'Sleep, steps, exercise, heart rate and heart rate variability',
   },
@@ -21,15 +25,22 @@ const REASONS: ListRowProps[] = [
 
 export function HealthStep({ onNext }: StepProps): ReactElement {
   const { health } = useRuntime();
+  // After a denial, the user can still grant access in the health store and return to this step.
+  const deniedNotice = useSettings().healthSync ? (
+    <Notice tone="green" icon="checkmark-circle-outline" message="Health sync is on." />
+  ) : (
+    <SyncStatusNotice />
+  );
   return (
     <PermissionStep
-      emblem={{ icon: 'heart-outline', tone: 'red' }}
+      emblem={HEALTH_EMBLEM}
       title="It is not always food"
       lead="With your phone’s health data, Tumwell can show whether your symptoms go with short nights or quiet days."
       reasons={REASONS}
       allowLabel="Allow health access"
       withoutIt="Body insights stay off until you turn on health sync in Settings."
-      ask={health.getState().turnOn}
+      deniedNotice={deniedNotice}
+      ask={health.getState().enableSync}
       onNext={onNext}
     />
   );

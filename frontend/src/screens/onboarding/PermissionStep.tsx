@@ -16,6 +16,8 @@ interface PermissionStepProps extends StepProps {
   allowLabel: string;
   /** What the user goes without, and where to change their mind. */
   withoutIt: string;
+  /** Replaces the default notice that is shown after `ask` resolves to false. */
+  deniedNotice?: ReactElement;
   /** Resolves to whether permission was given. */
   ask(): Promise<boolean>;
 }
@@ -25,6 +27,7 @@ export function PermissionStep({
   reasons,
   allowLabel,
   withoutIt,
+  deniedNotice,
   ask,
   onNext,
   ...words
@@ -40,7 +43,7 @@ export function PermissionStep({
   const footer =
     state === 'refused' ? (
       <>
-        <Notice tone="amber" title="Access was not given" message={withoutIt} />
+        {deniedNotice ?? <Notice tone="amber" title="Access was not given" message={withoutIt} />}
         <Button label="Continue" onPress={onNext} />
       </>
     ) : (
