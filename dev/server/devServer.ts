@@ -23,7 +23,10 @@ export interface DevServer {
   close(): Promise<void>;
 }
 
-/** Starts the real server, with a stand-in for each part whose address is not in `env`. */
+/**
+ * Starts the real server, with a stand-in model unless `env.MODEL_URL` is set, and the sample
+ * products unless `env.DATABASE_URL` is set. The timeout switch responds after `timeoutMs`.
+ */
 export async function startDevServer(
   env: NodeJS.Dict<string>,
   timeoutMs: number = API_LIMITS.timeoutMs

@@ -37,7 +37,7 @@ export interface CatalogueProduct {
 }
 
 export interface Catalogue {
-  /** `code` is in the form that `catalogueCode` gives. */
+  /** `code` must be normalised by `catalogueCode`. */
   find(code: string): Promise<CatalogueProduct | undefined>;
   close?(): Promise<void>;
 }

@@ -11,21 +11,21 @@ import { addProductRoutes } from '../api/routes/products';
 export interface ServerOptions extends Pick<FastifyServerOptions, 'logger' | 'trustProxy'> {
   model: Model;
   catalogue: Catalogue;
-  /** For each caller's address. */
+  /** The limit per client IP address, across all routes except `/health`. */
   requestsPerMinute: number;
 }
 
-/** Holds the longest message and summary, even with every character escaped. */
-const JSON_BYTES = 64 * 1024;
+/** Fits a `message` and a `summary` of the maximum length with every character escaped. */
+const MAX_JSON_BYTES = 64 * 1024;
 
 export async function buildServer(options: ServerOptions): Promise<FastifyInstance> {
   const { model, catalogue, requestsPerMinute, ...fastifyOptions } = options;
   const app = Fastify({
     ...fastifyOptions,
-    bodyLimit: JSON_BYTES,
+    bodyLimit: MAX_JSON_BYTES,
     requestTimeout: API_LIMITS.timeoutMs,
     frameworkErrors: sendError,
-    // Fastify's own lines hold the URL, and with it the barcode.
+    // Fastify's default request log contains the URL, and therefore the barcode.
     logController: new LogController({ disableRequestLogging: true }),
   });
   app.addHook('onResponse', async ({ log, method, routeOptions }, { statusCode, elapsedTime }) =>

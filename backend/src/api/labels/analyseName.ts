@@ -38,6 +38,7 @@ function translateName({ id, text }: ListedIngredient, languages: Language[]): s
   for (const language of languages) {
     const words = translateWords(textWords, language);
     const unmatchedCount = countUnmatchedWords(words);
+    if (unmatchedCount === 0) return words;
     if (unmatchedCount < best.unmatchedCount) best = { words, unmatchedCount };
   }
   return best.words;

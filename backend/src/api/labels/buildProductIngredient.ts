@@ -27,21 +27,25 @@ function findTermFood(term: Term): Food | undefined {
   return findTableFood(term.foodName ?? term.name);
 }
 
-function findFood({ englishName, terms }: AnalysedIngredient, sources: Term[]): Food | undefined {
-  if (sources.length > 0) {
-    return sources.map(findTermFood).find(Boolean) ?? findTableFood(englishName);
-  }
-
-  const soleTerm = terms.length === 1 ? terms[0] : undefined;
-  if (soleTerm?.name === englishName) {
+/** Finds the food of an ingredient that has no FODMAP source. */
+function findLowFodmapFood({ englishName, terms }: AnalysedIngredient): Food | undefined {
+  const [term] = terms;
+  if (!term || terms.length > 1) return findTableFood(englishName);
+  if (term.name === englishName) {
     // On a label, a bare "cereal" or "chocolate" is not the food that has that alias.
-    if (soleTerm.role === 'heading') return undefined;
-    if (soleTerm.foodName && !soleTerm.groups) return findTermFood(soleTerm);
+    return term.role === 'heading' ? undefined : findTermFood(term);
   }
-  const soleTermFood = soleTerm && !soleTerm.role ? findTermFood(soleTerm) : undefined;
-  const food = findTableFood(englishName) ?? soleTermFood;
+  if (term.role) return findTableFood(englishName);
+  return findTableFood(englishName) ?? findTermFood(term);
+}
+
+function findFood(ingredient: AnalysedIngredient, sources: Term[]): Food | undefined {
+  if (sources.length > 0) {
+    return sources.map(findTermFood).find(Boolean) ?? findTableFood(ingredient.englishName);
+  }
+  const food = findLowFodmapFood(ingredient);
   // The app rates an item by its food, so the milk in a cheese must not get the id of milk.
-  const neutralisedGroups = terms.flatMap(({ groups }) => groups ?? []);
+  const neutralisedGroups = ingredient.terms.flatMap(({ groups }) => groups ?? []);
   return food?.groups.some((group) => neutralisedGroups.includes(group)) ? undefined : food;
 }
 
