@@ -1,9 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { insertHealthSamples } from '@/services/database/healthRepository';
 import type { Ports } from '@/services/ports';
 import { openCore } from '@/store/core';
 
 import { sampleDiary } from './sample/diary';
+import { createHealthSamples } from './sample/healthSamples';
 import type { Scenario } from './scenarios';
 import { resetSwitches, SWITCHES_KEY } from './switches';
 
@@ -19,11 +21,15 @@ async function uninstall(ports: Ports): Promise<void> {
 }
 
 export async function loadScenario(ports: Ports, scenario: Scenario): Promise<void> {
-  const { settings, sampleDays, entries = [], noSymptomDays = [] } = scenario;
+  const { settings, sampleDays, healthSampleDays, entries = [], noSymptomDays = [] } = scenario;
   resetSwitches();
   await uninstall(ports);
   const core = await openCore(ports);
   if (settings) await core.settings.getState().change(settings);
   if (sampleDays) await core.diary.addRecords(sampleDiary(ports.clock, sampleDays));
   await core.diary.addRecords({ entries, noSymptomDays });
+  if (healthSampleDays) {
+    const samples = createHealthSamples(ports.clock, healthSampleDays);
+    await core.db.write(['health'], (sql) => insertHealthSamples(sql, samples));
+  }
 }

@@ -6,6 +6,8 @@ export interface Scenario extends Partial<DiaryRecords> {
   settings?: Partial<Settings>;
   /** Adds this many days of the sample diary, ending today. */
   sampleDays?: number;
+  /** Stores this many days of health samples, ending today. A first sync reads only 90. */
+  healthSampleDays?: number;
 }
 
 export const SCENARIOS = {
