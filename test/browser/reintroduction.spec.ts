@@ -1,6 +1,6 @@
 import { expect, test } from '../support/browserTest';
 import type { Phone } from '../support/phone';
-import { buildProgramDiary, GARLIC_DAYS } from '../support/programDiary';
+import { createGarlicDiary } from '../support/triggerDiaries';
 
 const switches = { premium: 'premium' };
 
@@ -19,10 +19,12 @@ async function completeWithoutSymptoms(phone: Phone) {
   await phone.sees('Day 2 done');
   await phone.returnAt('2027-01-09T15:00Z');
   await phone.tap('I’ve had it', 'No symptoms');
-  await phone.sees(/^Tolerated$/, /You tolerated 200\sg/);
+  await phone.sees(/^Tolerated$/, /You tolerated 200\sml/);
 }
 
-test('check 8: severity 7 on day 1 ends the challenge and starts the washout', async ({ phone }) => {
+test('check 8: severity 7 on day 1 ends the challenge and starts the washout', async ({
+  phone,
+}) => {
   await startMilkChallenge(phone);
   await phone.tap('Back', 'Today', 'Log symptom', 'Pain', 'Severity 7', 'Save symptom');
   await phone.sees('Milk challenge ended', /^Not tolerated$/, /^Washout: 3 days left$/);
@@ -44,7 +46,7 @@ test('a symptom within 48 h of the last portion revises the result', async ({ ph
   await phone.returnAt('2027-01-11T14:00Z');
   await phone.sees('Washout: 1 day left');
   await phone.tap('Back', 'Today', 'Log symptom', 'Gas', 'Severity 4', 'Save symptom');
-  await phone.sees('Milk: result changed', /^Partly tolerated$/, /You tolerated 100\sg/);
+  await phone.sees('Milk: result changed', /^Partly tolerated$/, /You tolerated 100\sml/);
 });
 
 test('an abandoned challenge is listed as past after its washout', async ({ phone }) => {
@@ -60,7 +62,7 @@ test('a late check-in dates its symptom after the portion', async ({ phone, page
   await startMilkChallenge(phone);
   await phone.returnAt('2027-01-10T08:00Z');
   await phone.tap('Log a symptom', 'Gas', 'Severity 2', 'Save symptom');
-  await expect(page.getByRole('img', { name: /^Day 1, .*, checked in$/ })).toBeVisible();
+  await expect(page.getByRole('img', { name: /^Day 1, .*, symptoms followed$/ })).toBeVisible();
 });
 
 test('the portion of a missed day can be logged afterwards', async ({ phone }) => {
@@ -73,8 +75,7 @@ test('the portion of a missed day can be logged afterwards', async ({ phone }) =
 });
 
 test('the picker lists suspects first', async ({ phone, page }) => {
-  const diary = buildProgramDiary({ from: '2027-01-07', to: '2027-01-24', garlicDays: GARLIC_DAYS });
-  await phone.open({ switches, now: '2027-01-24T15:00Z', ...diary });
+  await phone.open({ switches, entries: createGarlicDiary() });
   await phone.tap('More', 'Reintroduction');
   const foodRows = page.getByRole('button', { name: /^(Garlic|Milk|Honey)/ });
   await expect(foodRows.first()).toHaveAccessibleName('Garlic High confidence · Bloating');
@@ -87,4 +88,12 @@ test('a gluten food is barred with coeliac disease, with the reason', async ({ p
   await phone.tap('Wheat bread');
   await phone.sees('gluten harms the gut even when you feel fine');
   await expect(phone.control('Start and log day 1')).toHaveCount(0);
+});
+
+test('"Test it" explains that another challenge is still running', async ({ phone }) => {
+  await phone.open({ switches, entries: createGarlicDiary() });
+  await phone.tap('More', 'Reintroduction', 'Milk', 'Start and log day 1');
+  await phone.sees('Day 1 check-in');
+  await phone.tap('Back', 'Insights', 'Triggers', 'Garlic', 'Test it');
+  await phone.sees('One challenge at a time');
 });

@@ -17,7 +17,14 @@ test('a program that lapses, resumes and finds a trigger', async ({ phone }) => 
   const diary = buildProgramDiary({
     from: '2027-01-07',
     to: '2027-02-21',
-    skippedDays: ['2027-01-10', '2027-01-22', '2027-01-25', '2027-01-26', '2027-01-27', '2027-01-28'],
+    skippedDays: [
+      '2027-01-10',
+      '2027-01-22',
+      '2027-01-25',
+      '2027-01-26',
+      '2027-01-27',
+      '2027-01-28',
+    ],
     garlicDays: GARLIC_DAYS,
   });
   await phone.open({ switches, ...diary });

@@ -3,6 +3,10 @@ import { selectByVerdict } from '@/rules/triggers/grouping';
 import type { Challenge } from '@/types/program';
 import type { TriggerCandidate } from '@/types/triggers';
 
+import { PROGRAM_DAYS } from './progress';
+
+type ProgramConclusion = 'triggerFound' | 'noTrigger' | 'insufficientData';
+
 export interface ProgramFindings {
   /** Each ingredient's latest challenge with a result, where that result is `not_tolerated`. */
   confirmed: Challenge[];
@@ -25,4 +29,10 @@ export function collectFindings(
   );
   const likely = selectByVerdict('standsOut', findSuspects(candidates, challenges));
   return { confirmed, likely, triggerCount: confirmed.length + likely.length };
+}
+
+/** A `triggerCount` of 0 is conclusive only if `daysLogged` is at least half of the program. */
+export function getConclusion(triggerCount: number, daysLogged: number): ProgramConclusion {
+  if (triggerCount > 0) return 'triggerFound';
+  return daysLogged >= PROGRAM_DAYS / 2 ? 'noTrigger' : 'insufficientData';
 }

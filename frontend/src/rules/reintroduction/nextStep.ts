@@ -20,7 +20,8 @@ export interface EatStep {
 export interface WaitStep {
   kind: 'wait';
   day: ChallengeDay;
-  dueAt: Moment;
+  /** 24 h after the previous portion. The portion can be logged some hours earlier. */
+  suggestedAt: Moment;
 }
 
 export interface CheckInStep {
@@ -32,7 +33,7 @@ export interface CheckInStep {
 }
 
 /** The start of the next diary day, or the first whole hour after the minimum interval if later. */
-function calculateDueTime(previousAt: Moment, now: Moment, dayStartHour: number): Moment {
+function calculateDueEpochMs(previousAt: Moment, now: Moment, dayStartHour: number): number {
   const offsetMs = now.offsetMinutes * millisecondsInMinute;
   const nextDay = shiftDay(dayOf(previousAt, dayStartHour), 1);
   const previousWallHour = Math.ceil((previousAt.epochMs + offsetMs) / millisecondsInHour);
@@ -40,7 +41,7 @@ function calculateDueTime(previousAt: Moment, now: Moment, dayStartHour: number)
     dayStartWallMs(nextDay, dayStartHour),
     (previousWallHour + MIN_PORTION_INTERVAL_HOURS) * millisecondsInHour
   );
-  return { ...now, epochMs: dueWallMs - offsetMs };
+  return dueWallMs - offsetMs;
 }
 
 /** A challenge superseded by a later one still accepts check-ins, but no more portions. */
@@ -68,10 +69,10 @@ export function getNextStep(
   const previousAt = lastPortion(days.slice(0, day.number))?.at;
   if (!previousAt) return { kind: 'eat', day };
 
-  const dueAt = calculateDueTime(previousAt, now, dayStartHour);
-  if (now.epochMs < dueAt.epochMs) return { kind: 'wait', day, dueAt };
+  const suggestedAt = { ...previousAt, epochMs: previousAt.epochMs + millisecondsInDay };
+  const dueEpochMs = calculateDueEpochMs(previousAt, now, dayStartHour);
+  if (now.epochMs < dueEpochMs) return { kind: 'wait', day, suggestedAt };
 
-  const expectedAt = { ...previousAt, epochMs: previousAt.epochMs + millisecondsInDay };
-  const isMissed = dayOf(expectedAt, dayStartHour) < dayOf(now, dayStartHour);
-  return { kind: 'eat', day, missedAt: isMissed ? expectedAt : undefined };
+  const isMissed = dayOf(suggestedAt, dayStartHour) < dayOf(now, dayStartHour);
+  return { kind: 'eat', day, missedAt: isMissed ? suggestedAt : undefined };
 }

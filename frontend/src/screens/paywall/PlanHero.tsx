@@ -45,7 +45,7 @@ export function PlanHero({ subscription }: { subscription: Subscription }): Reac
   return (
     <HeroCard
       titleVariant="headline"
-      title="Find out what your gut reacts to"
+      title="Learn what suits you"
       subtitle={`Try all of it with a ${FREE_TRIAL}.`}
     >
       <DayMeters range={trialRange} today={today} tone="onFill" />

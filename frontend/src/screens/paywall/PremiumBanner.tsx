@@ -16,7 +16,7 @@ export function PremiumBanner(): ReactElement | null {
     <HeroCard
       icon="sparkles-outline"
       title="Tumwell Premium"
-      subtitle={plan === 'free' ? `Start with a ${FREE_TRIAL}` : describePlan(subscription)}
+      subtitle={plan === 'free' ? FREE_TRIAL : describePlan(subscription)}
       onPress={() => stack.navigate('Paywall')}
     />
   );

@@ -5,7 +5,7 @@ import { Meter } from '@/components/base/Meter';
 import { StatusCard } from '@/components/base/StatusCard';
 import { NOT_A_DIAGNOSIS } from '@/config/messages';
 import { useStack } from '@/hooks/useStack';
-import { PROGRAM_DAYS } from '@/rules/program/progress';
+import { getConclusion } from '@/rules/program/findings';
 import { calculateAverageScore, getWeekDays } from '@/rules/program/weeks';
 import type { Program } from '@/types/program';
 
@@ -16,24 +16,33 @@ interface ClosingSummaryProps {
   triggerCount: number;
 }
 
-const TRIGGER_FOUND = {
-  emblem: { icon: 'ribbon-outline', tone: 'indigo' },
-  title: 'You have a lead',
-  message: `Talk it over with a clinician or dietitian before you cut a food out. ${NOT_A_DIAGNOSIS}`,
-} as const;
-
-const NO_TRIGGER_FOUND = {
-  emblem: { icon: 'leaf-outline', tone: 'green' },
-  title: 'No trigger found',
-  message: `That is a real answer: these ${PROGRAM_DAYS} days give no reason to cut a food out. If symptoms go on, take your diary to a clinician.`,
+const CONCLUSION_CARDS = {
+  triggerFound: {
+    emblem: { icon: 'ribbon-outline', tone: 'indigo' },
+    title: 'You have a lead',
+    message: `Talk it over with a clinician or dietitian before you cut a food out. ${NOT_A_DIAGNOSIS}`,
+  },
+  noTrigger: {
+    emblem: { icon: 'leaf-outline', tone: 'green' },
+    title: 'No trigger found',
+    message:
+      'That is a real answer: your diary gives no clear reason to cut a food out. If symptoms go on, take it to a clinician.',
+  },
+  insufficientData: {
+    emblem: { icon: 'calendar-outline', tone: 'amber' },
+    title: 'No trigger found yet',
+    message:
+      'Under half of the days were logged, which is too few to rule one out. Keep logging, and Tumwell keeps looking.',
+  },
 } as const;
 
 const COMPARED_WEEK_INDEXES = [0, WEEKS.length - 1];
 
 export function ClosingSummary({ program, triggerCount }: ClosingSummaryProps): ReactElement {
   const stack = useStack();
+  const conclusion = getConclusion(triggerCount, program.daysLogged);
   return (
-    <StatusCard {...(triggerCount > 0 ? TRIGGER_FOUND : NO_TRIGGER_FOUND)}>
+    <StatusCard {...CONCLUSION_CARDS[conclusion]}>
       {COMPARED_WEEK_INDEXES.map((weekIndex) => {
         const score = calculateAverageScore(getWeekDays(program.days, weekIndex));
         return (

@@ -34,9 +34,10 @@ function Counter({ count, caption }: { count?: number; caption: string }): React
 }
 
 export function ProgramHero({ program, triggerCount }: ProgramHeroProps): ReactElement {
-  const { days, daysLogged } = program;
+  const { state, days, daysLogged } = program;
+  const subtitle = state === 'active' ? WEEKS[getCurrentWeekIndex(days)]?.title : undefined;
   return (
-    <HeroCard titleVariant="strong" title={formatTitle(program)}>
+    <HeroCard titleVariant="strong" title={formatTitle(program)} subtitle={subtitle}>
       <Row gap="xl">
         <ProgramDial days={days} />
         <Column grow>

@@ -10,8 +10,9 @@ import { useChallengeFood } from './useChallengeFood';
 
 function getPortionStatus(day: ChallengeDay, { endedBy }: Challenge): PortionStatus {
   if (!day.eaten) return 'notEaten';
-  if (day.symptoms.some(({ id }) => id === endedBy?.id)) return 'reacted';
-  return day.checkedIn ? 'checkedIn' : 'eaten';
+  if (day.symptoms.some(({ id }) => id === endedBy?.id)) return 'severeSymptom';
+  if (day.symptoms.length > 0) return 'symptoms';
+  return day.checkedIn ? 'noSymptoms' : 'eaten';
 }
 
 export function ChallengeHero({ challenge }: { challenge: Challenge }): ReactElement {

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { ListRow } from '@/components/base/ListRow';
 import { Pill } from '@/components/base/Pill';
+import { CATEGORY_EMBLEMS } from '@/components/food/categoryEmblems';
 import { CautionPills } from '@/components/food/CautionPills';
-import type { Emblem } from '@/components/icons/IconTile';
 import { Row } from '@/components/layout/Flex';
 import { useItemCautions } from '@/hooks/useFoods';
 import { latestResultOf } from '@/rules/reintroduction/status';
@@ -20,7 +20,6 @@ export interface IngredientListProps {
 }
 
 interface IngredientRowProps extends Ingredient, IngredientListProps {
-  emblem?: Emblem;
   /** Defaults to the food's FODMAP groups. */
   subtitle?: string;
 }
@@ -29,7 +28,6 @@ export function IngredientRow({
   ingredientId,
   label,
   challenges,
-  emblem,
   subtitle,
   onSelect,
 }: IngredientRowProps): ReactElement {
@@ -39,7 +37,7 @@ export function IngredientRow({
   const result = latestResultOf(ingredientId, challenges);
   return (
     <ListRow
-      emblem={emblem}
+      emblem={CATEGORY_EMBLEMS[food.category]}
       title={food.name}
       subtitle={subtitle ?? describeGroups(food)}
       onPress={() => onSelect(ingredientId)}

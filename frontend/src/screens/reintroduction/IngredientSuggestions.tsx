@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { Section } from '@/components/layout/Section';
 import { findSuspects } from '@/rules/reintroduction/suspects';
-import { FEATURE_PITCHES } from '@/screens/paywall/features';
 import type { TriggerCandidate } from '@/types/triggers';
 import { findFoodByName } from '@tumwell/common/foods/table';
 
@@ -34,7 +33,6 @@ export function IngredientSuggestions({
               key={suspect.ingredientId}
               ingredientId={suspect.ingredientId}
               label={suspect.name}
-              emblem={FEATURE_PITCHES.triggers.emblem}
               subtitle={describeSuspect(suspect)}
               {...listProps}
             />

@@ -5,7 +5,7 @@ import Svg, { Circle } from 'react-native-svg';
 import { Icon, type IconName } from '@/components/icons/Icon';
 import { radius, space, themedStyles, useTheme } from '@/theme';
 
-export type PortionStatus = 'notEaten' | 'eaten' | 'checkedIn' | 'reacted';
+export type PortionStatus = 'notEaten' | 'eaten' | 'noSymptoms' | 'symptoms' | 'severeSymptom';
 
 interface PlateDrawingProps {
   /** The filled part of the plate, from 0 to 1. */
@@ -23,8 +23,9 @@ const SECTOR_PATH_LENGTH = Math.PI * FOOD_RADIUS;
 
 const BADGE_ICONS: Partial<Record<PortionStatus, IconName>> = {
   eaten: 'ellipsis-horizontal',
-  checkedIn: 'checkmark',
-  reacted: 'alert',
+  noSymptoms: 'checkmark',
+  symptoms: 'pulse',
+  severeSymptom: 'alert',
 };
 
 export function PlateDrawing({ share, status }: PlateDrawingProps): ReactElement {
@@ -54,7 +55,7 @@ export function PlateDrawing({ share, status }: PlateDrawingProps): ReactElement
         />
       </Svg>
       {badgeIcon && (
-        <View style={[styles.badge, status === 'reacted' && styles.dangerBadge]}>
+        <View style={[styles.badge, status === 'severeSymptom' && styles.dangerBadge]}>
           <Icon name={badgeIcon} size={14} color={onFill} />
         </View>
       )}

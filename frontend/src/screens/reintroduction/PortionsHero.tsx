@@ -4,10 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { HeroCard } from '@/components/base/HeroCard';
 import { Text } from '@/components/base/Text';
 import { space } from '@/theme';
-import { describePortion } from '@/utils/portions';
+import { describePortion, formatAmount } from '@/utils/portions';
 import type { Food } from '@tumwell/common/foods/types';
 
-import { formatGrams } from './challengeText';
 import { PlateDrawing, type PortionStatus } from './PlateDrawing';
 
 interface PortionColumn {
@@ -27,9 +26,10 @@ const PLATE_SHARES = [1 / 4, 1 / 2, 1];
 
 const STATUS_LABELS: Record<PortionStatus, string> = {
   notEaten: 'not eaten',
-  eaten: 'eaten, check-in to come',
-  checkedIn: 'checked in',
-  reacted: 'strong reaction',
+  eaten: 'eaten, no check-in',
+  noSymptoms: 'no symptoms',
+  symptoms: 'symptoms followed',
+  severeSymptom: 'a strong symptom followed',
 };
 
 export function buildPortionColumn(
@@ -37,7 +37,11 @@ export function buildPortionColumn(
   grams: number,
   status?: PortionStatus
 ): PortionColumn {
-  return { amount: formatGrams(grams), caption: describePortion(food.serving, grams), status };
+  return {
+    amount: formatAmount(food.serving, grams),
+    caption: describePortion(food.serving, grams),
+    status,
+  };
 }
 
 function describeColumn({ amount, caption, status }: PortionColumn, dayNumber: number): string {

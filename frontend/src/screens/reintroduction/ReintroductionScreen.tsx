@@ -5,6 +5,7 @@ import { Loaded } from '@/components/base/Loaded';
 import { Notice } from '@/components/base/Notice';
 import { Page } from '@/components/layout/Page';
 import { useChallenges } from '@/hooks/useChallenges';
+import { usePremium } from '@/hooks/usePremium';
 import { useStack } from '@/hooks/useStack';
 import { isCurrent } from '@/rules/reintroduction/challenge';
 import { PremiumOnly } from '@/screens/paywall/PremiumOnly';
@@ -14,12 +15,14 @@ import { ChallengeView } from './ChallengeView';
 import { IngredientPicker } from './IngredientPicker';
 import { MethodHero } from './MethodHero';
 import { PastChallenges } from './PastChallenges';
+import { ResultLegend } from './ResultLegend';
 
 /** `ingredientId` opens that ingredient's plan sheet, unless a challenge is current. */
 type ReintroductionScreenProps = StaticScreenProps<{ ingredientId?: string } | undefined>;
 
 export function ReintroductionScreen({ route }: ReintroductionScreenProps): ReactElement {
   const stack = useStack();
+  const isPremium = usePremium();
   // Today's notice shares this query's cache, so it does not announce a result already shown here.
   const latestQuery = useChallenges(1);
   const allQuery = useChallenges();
@@ -60,6 +63,7 @@ export function ReintroductionScreen({ route }: ReintroductionScreenProps): Reac
           {() => <Loaded query={allQuery}>{renderContent}</Loaded>}
         </Loaded>
       </PremiumOnly>
+      {!isPremium && <ResultLegend />}
     </Page>
   );
 }

@@ -13,7 +13,7 @@ import {
   inSentence,
   listOf,
 } from '@/utils/format';
-import { describePortion } from '@/utils/portions';
+import { describePortion, formatAmount } from '@/utils/portions';
 import type { Food } from '@tumwell/common/foods/types';
 
 export const NO_GLUTEN_CHALLENGE =
@@ -39,13 +39,9 @@ export function describeSuspect(candidate: TriggerCandidate): string {
   return `${describeConfidence(candidate)} · ${describeLinkedSymptoms(candidate)}`;
 }
 
-export function formatGrams(grams: number): string {
-  return `${formatNumber(grams)}\u00A0g`;
-}
-
 /** For example "1.5 g (½ clove)". */
 export function describeAmount(food: Food, grams: number): string {
-  return `${formatGrams(grams)} (${describePortion(food.serving, grams)})`;
+  return `${formatAmount(food.serving, grams)} (${describePortion(food.serving, grams)})`;
 }
 
 /** For example "Friday at 09:00". */
@@ -75,6 +71,6 @@ export function explainOutcome(challenge: Challenge, food: Food): string {
   if (stoppedBy) return STOP_MESSAGES[stoppedBy];
   const tolerance = toleratedGrams
     ? `You tolerated ${describeAmount(food, toleratedGrams)}.`
-    : 'No portion counts as tolerated.';
+    : 'No amount counts as tolerated.';
   return `${describeSymptoms(challenge)} ${tolerance}`;
 }

@@ -57,11 +57,11 @@ export function useStepPrompt(challenge: Challenge): StepPrompt | undefined {
     return { ...header, message, actions: [logAction, backfillAction] };
   }
 
-  function buildWaitPrompt({ day, dueAt }: WaitStep): StepPrompt {
+  function buildWaitPrompt({ day, suggestedAt }: WaitStep): StepPrompt {
     return {
       emblem: { icon: 'time-outline', tone: 'blue' },
       title: `Day ${day.number - 1} done`,
-      message: `Your next portion is ${describeAmount(food, day.grams)}, any time from ${formatWeekdayAndTime(dueAt)}.`,
+      message: `Your next portion is ${describeAmount(food, day.grams)}. Aim for ${formatWeekdayAndTime(suggestedAt)}.`,
       actions: [],
     };
   }

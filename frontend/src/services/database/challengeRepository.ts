@@ -70,3 +70,7 @@ export function selectAroundMeals(sql: Sql, mealIds: string[]): Promise<DiaryRec
     ]
   );
 }
+
+/** A subquery for the ids of the meals that were logged as challenge portions. */
+export const PORTION_MEAL_IDS_SQL = `SELECT portion.value ->> 'mealId'
+  FROM challenges, json_each(challenges.body, '$.portions') portion`;

@@ -11,6 +11,7 @@ import {
 } from '@/types/entries';
 import type { DayKey, DayRange, Moment } from '@/types/time';
 
+import { PORTION_MEAL_IDS_SQL } from './challengeRepository';
 import { selectJson } from './selectJson';
 
 interface BodyRow {
@@ -43,6 +44,7 @@ export function selectRecords(
 }
 
 /** Newest first. */
+/** Newest first. Excludes challenge portions, which must not be suggested as meals to repeat. */
 export async function selectLatest<Kind extends EntryKind>(
   sql: Sql,
   kind: Kind,
@@ -50,7 +52,8 @@ export async function selectLatest<Kind extends EntryKind>(
 ): Promise<EntryOf<Kind>[]> {
   return parseBodies(
     await sql.all(
-      'SELECT body FROM entries WHERE kind = ? ORDER BY wall_ms DESC, rowid DESC LIMIT ?',
+      `SELECT body FROM entries WHERE kind = ? AND id NOT IN (${PORTION_MEAL_IDS_SQL})
+       ORDER BY wall_ms DESC, rowid DESC LIMIT ?`,
       [kind, limit]
     )
   );

@@ -28,10 +28,28 @@ async function openStore(entitlements) {
 
 test.each([
   { name: 'starts the trial', action: 'startTrial', before: FREE, after: TRIAL, expected: true },
-  { name: 'replaces the trial', action: 'purchase', before: TRIAL, after: SUBSCRIBED, expected: true },
-  { name: 'is cancelled in the trial', action: 'purchase', before: TRIAL, after: TRIAL, expected: false },
+  {
+    name: 'replaces the trial',
+    action: 'purchase',
+    before: TRIAL,
+    after: SUBSCRIBED,
+    expected: true,
+  },
+  {
+    name: 'is cancelled in the trial',
+    action: 'purchase',
+    before: TRIAL,
+    after: TRIAL,
+    expected: false,
+  },
   { name: 'finds nothing', action: 'restore', before: FREE, after: FREE, expected: false },
-  { name: 'finds an expired plan', action: 'restore', before: FREE, after: EXPIRED, expected: false },
+  {
+    name: 'finds an expired plan',
+    action: 'restore',
+    before: FREE,
+    after: EXPIRED,
+    expected: false,
+  },
 ])('$action that $name resolves to $expected', async ({ action, before, after, expected }) => {
   const entitlements = createEntitlements(before);
   entitlements[action].mockImplementation(() => entitlements.current.mockResolvedValue(after));
@@ -43,7 +61,9 @@ test('a billing failure is passed to the caller', async () => {
   const entitlements = createEntitlements(FREE);
   entitlements.purchase.mockRejectedValue(new Error('Billing unreachable'));
   const { store } = await openStore(entitlements);
-  await expect(store.getState().runBillingAction('purchase')).rejects.toThrow('Billing unreachable');
+  await expect(store.getState().runBillingAction('purchase')).rejects.toThrow(
+    'Billing unreachable'
+  );
 });
 
 test.each(['tick', 'foreground'])('expiry locks premium at the next %s', async (event) => {

@@ -1,4 +1,4 @@
-import { collectFindings } from '../findings';
+import { collectFindings, getConclusion } from '../findings';
 
 function buildCandidate(ingredientId, overrides = {}) {
   return { ingredientId, verdict: 'standsOut', alwaysWith: [], ...overrides };
@@ -39,3 +39,14 @@ test('a tolerated food is removed from the food always eaten with it', () => {
   const challenges = [{ ingredientId: 'garlic', result: 'tolerated' }];
   expect(collectFindings(inseparablePair, challenges).likely).toEqual([buildCandidate('onion')]);
 });
+
+test.each([
+  { triggerCount: 1, daysLogged: 14, expected: 'triggerFound' },
+  { triggerCount: 0, daysLogged: 21, expected: 'noTrigger' },
+  { triggerCount: 0, daysLogged: 20, expected: 'insufficientData' },
+])(
+  'triggerCount $triggerCount with daysLogged $daysLogged concludes $expected',
+  ({ triggerCount, daysLogged, expected }) => {
+    expect(getConclusion(triggerCount, daysLogged)).toBe(expected);
+  }
+);

@@ -28,20 +28,27 @@ test('the next portion is due when the next day starts', async () => {
   expect(step).toMatchObject({ kind: 'eat', day: { number: 2 }, missedAt: undefined });
 });
 
+test('the next portion is suggested 24 h after the previous one', async () => {
+  const step = getNextStep(await createChallenge(), at('2027-01-07T20:00'), 0);
+  expect(step).toMatchObject({ kind: 'wait', suggestedAt: at('2027-01-08T12:00') });
+});
+
 test('the next portion waits for the day-start hour', async () => {
-  const step = getNextStep(await createChallenge(), at('2027-01-08T02:00'), 8);
-  expect(step).toMatchObject({ kind: 'wait', dueAt: at('2027-01-08T08:00') });
+  const challenge = await createChallenge();
+  expect(getNextStep(challenge, at('2027-01-08T07:59'), 8).kind).toBe('wait');
+  expect(getNextStep(challenge, at('2027-01-08T08:00'), 8).kind).toBe('eat');
 });
 
 test('the next portion waits at least 12 h after a late-evening one', async () => {
   const challenge = await createChallenge({ portionTime: '2027-01-07T23:30Z' });
-  const step = getNextStep(challenge, at('2027-01-08T00:10'), 0);
-  expect(step).toMatchObject({ kind: 'wait', dueAt: at('2027-01-08T12:00') });
+  expect(getNextStep(challenge, at('2027-01-08T11:29'), 0).kind).toBe('wait');
+  expect(getNextStep(challenge, at('2027-01-08T12:00'), 0).kind).toBe('eat');
 });
 
-test('the due time is on the local hour in a half-hour time zone', async () => {
-  const step = getNextStep(await createChallenge(), at('2027-01-07T20:00+05:30'), 0);
-  expect(step).toMatchObject({ kind: 'wait', dueAt: at('2027-01-08T06:00+05:30') });
+test('the next portion becomes due on the local hour in a half-hour time zone', async () => {
+  const challenge = await createChallenge();
+  expect(getNextStep(challenge, at('2027-01-08T05:59+05:30'), 0).kind).toBe('wait');
+  expect(getNextStep(challenge, at('2027-01-08T06:00+05:30'), 0).kind).toBe('eat');
 });
 
 test('after a day without a portion, the step has the time that was missed', async () => {

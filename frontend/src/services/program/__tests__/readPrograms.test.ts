@@ -17,7 +17,8 @@ beforeEach(async () => {
 });
 
 const logDays = (from, to) => core.diary.addRecords(buildProgramDiary({ from, to }));
-const resumeProgram = (day) => core.db.write(['program'], (sql) => addResumeDate(sql, START_DATE, day));
+const resumeProgram = (day) =>
+  core.db.write(['program'], (sql) => addResumeDate(sql, START_DATE, day));
 
 async function readProgramOn(day, time = '15:00') {
   core.ports.clock.set(`${day}T${time}Z`);
@@ -29,8 +30,18 @@ describe('a program day', () => {
   const NOON = `${START_DATE}T12:00`;
 
   test.each([
-    { name: 'a meal and a symptom', entries: [meal(NOON), symptom(NOON)], noSymptomDays: [], expected: 1 },
-    { name: 'a meal and a "no symptoms" tap', entries: [meal(NOON)], noSymptomDays: [START_DATE], expected: 1 },
+    {
+      name: 'a meal and a symptom',
+      entries: [meal(NOON), symptom(NOON)],
+      noSymptomDays: [],
+      expected: 1,
+    },
+    {
+      name: 'a meal and a "no symptoms" tap',
+      entries: [meal(NOON)],
+      noSymptomDays: [START_DATE],
+      expected: 1,
+    },
     { name: 'only a meal', entries: [meal(NOON)], noSymptomDays: [], expected: 0 },
     { name: 'only a symptom', entries: [symptom(NOON)], noSymptomDays: [], expected: 0 },
   ])('with $name gives daysLogged $expected', async ({ entries, noSymptomDays, expected }) => {
@@ -42,7 +53,10 @@ describe('a program day', () => {
     await core.settings.getState().change({ dayStartHour: 8 });
     const entries = [meal('2027-01-01T23:00'), symptom('2027-01-02T02:00')];
     await core.diary.addRecords({ entries, noSymptomDays: [] });
-    expect(await readProgramOn('2027-01-02', '07:00')).toMatchObject({ dayCount: 1, daysLogged: 1 });
+    expect(await readProgramOn('2027-01-02', '07:00')).toMatchObject({
+      dayCount: 1,
+      daysLogged: 1,
+    });
   });
 
   test('is day 1 when a time zone change puts today before the start date', async () => {
@@ -88,7 +102,11 @@ describe('after 5 logged days, the program', () => {
   test('completes later by the days it was lapsed', async () => {
     await resumeProgram('2027-06-01');
     await logDays('2027-06-01', '2027-07-04');
-    expect(await readProgramOn('2027-07-04')).toEqual({ state: 'completed', dayCount: 42, daysLogged: 39 });
+    expect(await readProgramOn('2027-07-04')).toEqual({
+      state: 'completed',
+      dayCount: 42,
+      daysLogged: 39,
+    });
   });
 });
 

@@ -1,4 +1,5 @@
 import { createChallengeFixture } from '@tumwell/test/support/challengeFixture';
+import { meal } from '@tumwell/test/support/entries';
 
 let fixture;
 beforeEach(async () => {
@@ -16,6 +17,13 @@ describe('a portion', () => {
     await fixture.startChallenge('milk', 'later');
     await Promise.all([fixture.logPortion(1), fixture.logPortion(1)]);
     expect((await fixture.diary.readDay('2027-01-07')).entries).toHaveLength(1);
+  });
+
+  test('is not among the latest meals that are suggested for repeating', async () => {
+    const breakfast = meal('2027-01-07T08:00', ['rice']);
+    await fixture.diary.save(breakfast);
+    await fixture.startChallenge();
+    expect(await fixture.diary.readLatest('meal', 10)).toEqual([breakfast]);
   });
 
   test('no longer counts once its meal is deleted', async () => {
@@ -114,7 +122,10 @@ describe('abandoning', () => {
   test('an active challenge starts a washout', async () => {
     await fixture.startChallenge();
     await fixture.abandonChallenge();
-    expect(await fixture.readLatest()).toMatchObject({ state: 'abandoned', washout: { to: '2027-01-10' } });
+    expect(await fixture.readLatest()).toMatchObject({
+      state: 'abandoned',
+      washout: { to: '2027-01-10' },
+    });
   });
 
   test('a planned challenge deletes it', async () => {

@@ -115,6 +115,9 @@ describe('coeliac disease', () => {
   test('removes the tolerated portion of a gluten food that was not tolerated', async () => {
     await fixture.completeDays([0, 7], 'wheat bread');
     await fixture.changeSettings({ conditions: ['coeliac'] });
-    expect(await fixture.readLatest()).toMatchObject({ result: 'not_tolerated', toleratedGrams: undefined });
+    expect(await fixture.readLatest()).toMatchObject({
+      result: 'not_tolerated',
+      toleratedGrams: undefined,
+    });
   });
 });
