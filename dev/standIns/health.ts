@@ -53,7 +53,8 @@ export const sampleHealthSource: HealthSource = {
     if (now === 'empty') return [];
     return daysIn(range).flatMap((date) => sampleReadings(kind, date, systemClock));
   },
-  faultOf: () => (['locked', 'busy'] as const).find((one) => one === state.get()) ?? 'failed',
+  classifyError: () =>
+    (['locked', 'busy'] as const).find((fault) => fault === state.get()) ?? 'failed',
   openSettings: putRight,
   openInstallPage: putRight,
 };

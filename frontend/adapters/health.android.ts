@@ -4,6 +4,10 @@ import * as client from 'react-native-health-connect';
 import type { HealthSource } from '@/services/ports/healthSource';
 
 import { systemClock } from './clock';
-import { healthConnectSource } from './healthStores/healthConnect';
+import { createHealthConnectSource } from './healthStores/healthConnect';
 
-export const phoneHealthSource: HealthSource = healthConnectSource(client, systemClock, Linking);
+export const phoneHealthSource: HealthSource = createHealthConnectSource(
+  client,
+  systemClock,
+  Linking
+);

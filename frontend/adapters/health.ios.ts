@@ -4,6 +4,10 @@ import healthKit from 'react-native-health';
 import type { HealthSource } from '@/services/ports/healthSource';
 
 import { systemClock } from './clock';
-import { appleHealthSource } from './healthStores/appleHealth';
+import { createAppleHealthSource } from './healthStores/appleHealth';
 
-export const phoneHealthSource: HealthSource = appleHealthSource(healthKit, systemClock, Linking);
+export const phoneHealthSource: HealthSource = createAppleHealthSource(
+  healthKit,
+  systemClock,
+  Linking
+);

@@ -5,7 +5,7 @@ import type { Clock } from '@/services/ports/clock';
 import type { HealthAccess, HealthSource } from '@/services/ports/healthSource';
 import { HEALTH_KINDS, type HealthFault, type HealthKind } from '@/types/health';
 
-import { answerOf, appleReaders } from './appleReaders';
+import { callNative, createAppleReaders } from './appleReaders';
 
 const PERMISSIONS: Record<HealthKind, `${HealthPermission}`> = {
   sleep: 'SleepAnalysis',
@@ -16,38 +16,46 @@ const PERMISSIONS: Record<HealthKind, `${HealthPermission}`> = {
   hrv: 'HeartRateVariability',
 };
 
-/** HKError's codes: refused, never asked, and the database is locked with the phone. */
-const FAULTS: Record<string, HealthFault> = { 4: 'denied', 5: 'denied', 6: 'locked' };
-/** Most calls put the code in the error's message, but the sleep call puts it in `code`. */
-const ERROR_CODE = /com\.apple\.healthkit(?: Code=)?(\d+)/i;
+/** HKError codes: 4 authorization denied, 5 not determined, 6 database inaccessible. */
+const FAULTS_BY_CODE: Record<string, HealthFault> = { 4: 'denied', 5: 'denied', 6: 'locked' };
+/** Most queries put the code in `error.message`, but the sleep query puts it in `error.code`. */
+const ERROR_CODE_PATTERN = /com\.apple\.healthkit(?: Code=)?(\d+)/i;
 
-export function appleHealthSource(
-  kit: AppleHealthKit,
+function classifyError(error: unknown): HealthFault {
+  const code = ERROR_CODE_PATTERN.exec(JSON.stringify(error))?.[1] ?? '';
+  return FAULTS_BY_CODE[code] ?? 'failed';
+}
+
+export function createAppleHealthSource(
+  healthKit: AppleHealthKit,
   clock: Clock,
-  links: Pick<Linking, 'openURL'>
+  linking: Pick<Linking, 'openURL'>
 ): HealthSource {
-  const readers = appleReaders(kit, clock);
+  const readers = createAppleReaders(healthKit, clock);
 
   async function checkAccess(): Promise<HealthAccess> {
-    const isAvailable = await answerOf((done) => kit.isAvailable(done));
+    const isAvailable = await callNative((callback) => healthKit.isAvailable(callback));
     return isAvailable
       ? { store: 'ready', granted: HEALTH_KINDS }
       : { store: 'missing', granted: [] };
+  }
+
+  async function requestAccess(): Promise<HealthAccess> {
+    const access = await checkAccess();
+    if (access.store === 'ready') {
+      const permissions = { read: Object.values(PERMISSIONS) as HealthPermission[], write: [] };
+      await callNative((callback) => healthKit.initHealthKit({ permissions }, callback));
+    }
+    return access;
   }
 
   return {
     name: 'Apple Health',
     accessPath: 'tap your picture, then Apps, then Tumwell',
     checkAccess,
-    async requestAccess() {
-      const access = await checkAccess();
-      const permissions = { read: Object.values(PERMISSIONS) as HealthPermission[], write: [] };
-      if (access.store === 'ready')
-        await answerOf((done) => kit.initHealthKit({ permissions }, done));
-      return access;
-    },
+    requestAccess,
     read: (kind, range) => readers[kind](range),
-    faultOf: (error) => FAULTS[ERROR_CODE.exec(JSON.stringify(error))?.[1] ?? ''] ?? 'failed',
-    openSettings: () => links.openURL('x-apple-health://'),
+    classifyError,
+    openSettings: () => linking.openURL('x-apple-health://'),
   };
 }

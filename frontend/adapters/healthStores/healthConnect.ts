@@ -5,7 +5,7 @@ import type { Clock } from '@/services/ports/clock';
 import type { HealthAccess, HealthSource } from '@/services/ports/healthSource';
 import { HEALTH_KINDS, type HealthFault, type HealthKind } from '@/types/health';
 
-import { type HealthConnectClient, healthConnectReaders } from './healthConnectReaders';
+import { createHealthConnectReaders, type HealthConnectClient } from './healthConnectReaders';
 
 const RECORD_TYPES: Record<HealthKind, RecordType> = {
   sleep: 'SleepSession',
@@ -17,21 +17,21 @@ const RECORD_TYPES: Record<HealthKind, RecordType> = {
 };
 
 const SDK_STATUSES: Record<number, HealthAccess['store']> = { 2: 'outdated', 3: 'ready' };
-const INSTALL_PAGE = 'market://details?id=com.google.android.apps.healthdata';
+const INSTALL_URL = 'market://details?id=com.google.android.apps.healthdata';
 
-function faultOf(error: unknown): HealthFault {
+function classifyError(error: unknown): HealthFault {
   const { code, message = '' } = error as { code?: string; message?: string };
-  // Rate limiting has no code of its own.
+  // Rate limiting has no error code of its own.
   if (/quota/i.test(message)) return 'busy';
   return code === 'PERMISSION_ERROR' ? 'denied' : 'failed';
 }
 
-export function healthConnectSource(
+export function createHealthConnectSource(
   client: HealthConnectClient,
   clock: Clock,
-  links: Pick<Linking, 'openURL'>
+  linking: Pick<Linking, 'openURL'>
 ): HealthSource {
-  const readers = healthConnectReaders(client, clock);
+  const readers = createHealthConnectReaders(client, clock);
 
   async function checkAccess(): Promise<HealthAccess> {
     const store = SDK_STATUSES[await client.getSdkStatus()] ?? 'missing';
@@ -43,21 +43,23 @@ export function healthConnectSource(
     return { store, granted: HEALTH_KINDS.filter((kind) => readable.includes(RECORD_TYPES[kind])) };
   }
 
+  async function requestAccess(): Promise<HealthAccess> {
+    const access = await checkAccess();
+    if (access.store !== 'ready') return access;
+    await client.requestPermission(
+      Object.values(RECORD_TYPES).map((recordType) => ({ accessType: 'read', recordType }))
+    );
+    return checkAccess();
+  }
+
   return {
     name: 'Health Connect',
     accessPath: 'tap App permissions, then Tumwell',
     checkAccess,
-    async requestAccess() {
-      const before = await checkAccess();
-      if (before.store !== 'ready') return before;
-      await client.requestPermission(
-        Object.values(RECORD_TYPES).map((recordType) => ({ accessType: 'read', recordType }))
-      );
-      return checkAccess();
-    },
+    requestAccess,
     read: (kind, range) => readers[kind](range),
-    faultOf,
+    classifyError,
     openSettings: async () => client.openHealthConnectSettings(),
-    openInstallPage: () => links.openURL(INSTALL_PAGE),
+    openInstallPage: () => linking.openURL(INSTALL_URL),
   };
 }

@@ -1,60 +1,51 @@
-import { secondsInMinute } from 'date-fns/constants';
-import { parseISO } from 'date-fns/parseISO';
 import type * as HealthConnect from 'react-native-health-connect';
-import { sum } from 'simple-statistics';
 
+import { calendarDateOf, daysBetween } from '@/rules/days';
 import type { Clock } from '@/services/ports/clock';
 import type { HealthReading } from '@/types/health';
-import type { DayRange, Moment } from '@/types/time';
+import type { DayRange } from '@/types/time';
 
-import { inPieces, instantsOf, type Reader, type Readers, type Span, timed } from './readings';
+import {
+  convertExercise,
+  convertHeartRateVariability,
+  convertRestingHeartRate,
+  convertSleep,
+  parseInterval,
+} from './healthConnectRecords';
+import { getRangeBounds, type Reader, type Readers, readInChunks } from './readings';
 
 export type HealthConnectClient = typeof HealthConnect;
-type SleepSession = HealthConnect.RecordResult<'SleepSession'>;
-type Zone = { totalSeconds: number } | null | undefined;
 
-interface Interval {
+interface TimeRangeFilter {
+  operator: 'between';
   startTime: string;
   endTime: string;
-  startZoneOffset?: Zone;
-  endZoneOffset?: Zone;
 }
 
-const ASLEEP_STAGES = [2, 4, 5, 6];
-/** 7, awake in bed, is missing from the library's constants. */
-const AWAKE_STAGES = [1, 3, 7];
-const HEART_RATE_DAYS_PER_CALL = 14;
+const HEART_RATE_CHUNK_DAYS = 14;
+/** Records are hidden from this many days before the time of the first grant. */
+const HISTORY_LIMIT_DAYS = 30;
 
-export function healthConnectReaders(client: HealthConnectClient, clock: Clock): Readers {
-  function between(range: DayRange): Interval & { operator: 'between' } {
-    const [startTime, endTime] = instantsOf(range, clock);
-    return { operator: 'between', startTime, endTime };
+export function createHealthConnectReaders(client: HealthConnectClient, clock: Clock): Readers {
+  function buildFilter(range: DayRange): TimeRangeFilter {
+    const { start, end } = getRangeBounds(range, clock);
+    return { operator: 'between', startTime: start.toISOString(), endTime: end.toISOString() };
   }
 
-  function momentOf(time: string, zone: Zone): Moment {
-    const here = clock.at(parseISO(time).getTime());
-    return zone ? { ...here, offsetMinutes: zone.totalSeconds / secondsInMinute } : here;
-  }
-
-  function spanOf({ startTime, endTime, startZoneOffset, endZoneOffset }: Interval): Span {
-    return { start: momentOf(startTime, startZoneOffset), end: momentOf(endTime, endZoneOffset) };
-  }
-
-  function instantOf({ time, zoneOffset }: { time: string; zoneOffset?: Zone }): Span {
-    const moment = momentOf(time, zoneOffset);
-    return { start: moment, end: moment };
-  }
-
-  function records<Type extends HealthConnect.RecordType>(
-    type: Type,
-    convert: (record: HealthConnect.RecordResult<Type>) => HealthReading | HealthReading[]
+  function createRecordReader<Type extends HealthConnect.RecordType>(
+    recordType: Type,
+    convertRecord: (
+      record: HealthConnect.RecordResult<Type>,
+      clock: Clock
+    ) => HealthReading | HealthReading[]
   ): Reader {
     return async (range) => {
+      const timeRangeFilter = buildFilter(range);
       const readings: HealthReading[] = [];
       let pageToken: string | undefined;
       do {
-        const page = await client.readRecords(type, { timeRangeFilter: between(range), pageToken });
-        readings.push(...page.records.flatMap(convert));
+        const page = await client.readRecords(recordType, { timeRangeFilter, pageToken });
+        readings.push(...page.records.flatMap((record) => convertRecord(record, clock)));
         // The last page's token is null on some phones and empty on others.
         pageToken = page.pageToken;
       } while (pageToken);
@@ -62,32 +53,35 @@ export function healthConnectReaders(client: HealthConnectClient, clock: Clock):
     };
   }
 
-  function timeAsleep(session: SleepSession): HealthReading[] {
-    const asReading = (interval: Interval): HealthReading => ({
-      type: 'sleep',
-      basis: 'asleep',
-      ...timed(spanOf({ ...session, ...interval })),
-    });
-    const stages = (wanted: number[]): HealthReading[] =>
-      (session.stages ?? []).filter(({ stage }) => wanted.includes(stage)).map(asReading);
-    const asleep = stages(ASLEEP_STAGES);
-    if (asleep.length > 0) return asleep;
-    const whole = asReading(session);
-    return [{ ...whole, value: whole.value - sum(stages(AWAKE_STAGES).map(({ value }) => value)) }];
+  /** The history limit falls within a day, so the aggregate of the oldest visible day is partial. */
+  function dropTruncatedDay(readings: HealthReading[], range: DayRange): HealthReading[] {
+    const [oldest] = readings;
+    if (!oldest) return readings;
+    const oldestDate = calendarDateOf(oldest.start);
+    const ageDays = daysBetween(oldestDate, calendarDateOf(clock.now()));
+    if (oldestDate === range.from || ageDays < HISTORY_LIMIT_DAYS) return readings;
+    return readings.filter(({ start }) => calendarDateOf(start) !== oldestDate);
   }
 
-  /** The store's own total, which counts a walk once however many devices saw it. */
-  async function totalSteps(range: DayRange): Promise<HealthReading[]> {
-    const timeRangeFilter = between(range);
+  /** Health Connect's own total, which counts a walk once however many devices recorded it. */
+  async function readStepTotal(range: DayRange): Promise<HealthReading[]> {
+    const timeRangeFilter = buildFilter(range);
     const { COUNT_TOTAL } = await client.aggregateRecord({ recordType: 'Steps', timeRangeFilter });
-    // An aggregate gives 0 for "no data".
-    return COUNT_TOTAL ? [{ type: 'steps', ...spanOf(timeRangeFilter), value: COUNT_TOTAL }] : [];
+    // An aggregate returns 0 when there is no data.
+    if (COUNT_TOTAL === 0) return [];
+    return [{ type: 'steps', ...parseInterval(timeRangeFilter, clock), value: COUNT_TOTAL }];
   }
 
-  async function hourlyHeartRate(range: DayRange): Promise<HealthReading[]> {
+  async function readDailySteps(range: DayRange): Promise<HealthReading[]> {
+    // Calls are rate limited, so one call first checks that `range` has any steps.
+    if ((await readStepTotal(range)).length === 0) return [];
+    return dropTruncatedDay(await readInChunks(range, 1, readStepTotal), range);
+  }
+
+  async function readHourlyHeartRate(range: DayRange): Promise<HealthReading[]> {
     const hours = await client.aggregateGroupByDuration({
       recordType: 'HeartRate',
-      timeRangeFilter: between(range),
+      timeRangeFilter: buildFilter(range),
       timeRangeSlicer: { duration: 'HOURS', length: 1 },
     });
     return hours
@@ -95,29 +89,22 @@ export function healthConnectReaders(client: HealthConnectClient, clock: Clock):
       .map((hour) => ({
         type: 'hr',
         basis: 'average',
-        ...spanOf(hour),
+        ...parseInterval(hour, clock),
         value: hour.result.BPM_AVG,
       }));
   }
 
+  async function readAverageHeartRate(range: DayRange): Promise<HealthReading[]> {
+    const readings = await readInChunks(range, HEART_RATE_CHUNK_DAYS, readHourlyHeartRate);
+    return dropTruncatedDay(readings, range);
+  }
+
   return {
-    sleep: records('SleepSession', timeAsleep),
-    exercise: records('ExerciseSession', (one) => ({ type: 'exercise', ...timed(spanOf(one)) })),
-    restingHr: records('RestingHeartRate', (one) => ({
-      type: 'hr',
-      basis: 'resting',
-      ...instantOf(one),
-      value: one.beatsPerMinute,
-    })),
-    hrv: records('HeartRateVariabilityRmssd', (one) => ({
-      type: 'hrv',
-      basis: 'rmssd',
-      ...instantOf(one),
-      value: one.heartRateVariabilityMillis,
-    })),
-    // Calls are rationed, so one call first asks whether there are any steps at all.
-    steps: async (range) =>
-      (await totalSteps(range)).length ? inPieces(range, 1, totalSteps) : [],
-    averageHr: (range) => inPieces(range, HEART_RATE_DAYS_PER_CALL, hourlyHeartRate),
+    sleep: createRecordReader('SleepSession', convertSleep),
+    steps: readDailySteps,
+    exercise: createRecordReader('ExerciseSession', convertExercise),
+    restingHr: createRecordReader('RestingHeartRate', convertRestingHeartRate),
+    averageHr: readAverageHeartRate,
+    hrv: createRecordReader('HeartRateVariabilityRmssd', convertHeartRateVariability),
   };
 }

@@ -8,7 +8,8 @@ import { describeSyncStatus } from '@/utils/describeHealthSync';
 import { useRuntime } from './useRuntime';
 import { useSettings } from './useSettings';
 
-const FAILURES: SyncProblem[] = ['revoked', 'missing', 'outdated', 'locked', 'busy', 'failed'];
+/** These persist by the user's choice or set-up, so a refresh does not report them each time. */
+const SILENT_PROBLEMS: SyncProblem[] = ['partial', 'noData'];
 
 /** A pull-to-refresh control that syncs health data; undefined while sync is disabled. */
 export function useHealthRefresh(): ScrollViewProps['refreshControl'] {
@@ -22,7 +23,7 @@ export function useHealthRefresh(): ScrollViewProps['refreshControl'] {
     await health.getState().syncSamples();
     setRefreshing(false);
     const { problem, outcomes } = health.getState();
-    if (problem && FAILURES.includes(problem)) {
+    if (problem && !SILENT_PROBLEMS.includes(problem)) {
       const { title } = describeSyncStatus(problem, outcomes, ports.health);
       snacks.getState().show({ message: title });
     }

@@ -90,8 +90,8 @@ export const HEALTH_KINDS = [
 ] as const;
 export type HealthKind = (typeof HEALTH_KINDS)[number];
 
-/** Why a kind could not be read. */
-export type HealthFault = 'denied' | 'locked' | 'busy' | 'failed';
+/** Why a kind was not synced. `unsaved` is a failed database write; the others are failed reads. */
+export type HealthFault = 'denied' | 'locked' | 'busy' | 'failed' | 'unsaved';
 export type KindOutcome = 'read' | 'empty' | HealthFault;
 export type KindOutcomes = Partial<Record<HealthKind, KindOutcome>>;
 

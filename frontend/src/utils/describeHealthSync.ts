@@ -75,6 +75,10 @@ export function describeSyncStatus(
       title: `${name} is busy`,
       message: 'It limits how often apps may read. Nothing is lost. Try again in a few minutes.',
     },
+    unsaved: {
+      title: 'Health data could not be saved',
+      message: 'Check that your phone has free space, then try again.',
+    },
     failed: {
       title: 'Health sync did not finish',
       message: `Tumwell could not read ${failedKinds}. What was already read is kept.`,

@@ -1,11 +1,13 @@
 import type { KindOutcomes, SyncProblem } from '@/types/health';
 
-/** The one thing most worth telling the user after a sync, if anything is. */
-export function problemOf(outcomes: KindOutcomes): SyncProblem | null {
-  const all = Object.values(outcomes);
-  if (all.every((outcome) => outcome === 'denied')) return 'revoked';
-  const fault = (['locked', 'busy', 'failed'] as const).find((one) => all.includes(one));
+const FAULTS_BY_PRIORITY = ['unsaved', 'locked', 'busy', 'failed'] as const;
+
+/** The most important problem among `outcomes`, or null when there is none. */
+export function getSyncProblem(outcomes: KindOutcomes): SyncProblem | null {
+  const values = Object.values(outcomes);
+  if (values.every((outcome) => outcome === 'denied')) return 'revoked';
+  const fault = FAULTS_BY_PRIORITY.find((candidate) => values.includes(candidate));
   if (fault) return fault;
-  if (all.includes('denied')) return 'partial';
-  return all.includes('read') ? null : 'noData';
+  if (values.includes('denied')) return 'partial';
+  return values.includes('read') ? null : 'noData';
 }

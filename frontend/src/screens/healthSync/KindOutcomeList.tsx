@@ -22,6 +22,7 @@ const OUTCOME_PILLS: Record<KindOutcome, { label: string; tone: Tone }> = {
   denied: { label: 'Not shared', tone: 'amber' },
   locked: { label: 'Waiting', tone: 'amber' },
   busy: { label: 'Waiting', tone: 'amber' },
+  unsaved: { label: 'Not saved', tone: 'red' },
   failed: { label: 'Not read', tone: 'red' },
 };
 

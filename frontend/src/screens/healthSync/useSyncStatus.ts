@@ -22,6 +22,7 @@ const STATUS_EMBLEMS: Record<SyncStatus, Emblem> = {
   outdated: { icon: 'download-outline', tone: 'amber' },
   locked: { icon: 'lock-closed-outline', tone: 'amber' },
   busy: { icon: 'hourglass-outline', tone: 'amber' },
+  unsaved: { icon: 'alert-circle-outline', tone: 'red' },
   failed: { icon: 'alert-circle-outline', tone: 'red' },
 };
 
@@ -58,6 +59,7 @@ export function useSyncStatus(): SyncStatusView | null {
     outdated: openInstallPage ? [createOpenAction(`Update ${name}`, openInstallPage)] : [],
     locked: [retry],
     busy: [retry],
+    unsaved: [retry],
     failed: [retry],
   };
 

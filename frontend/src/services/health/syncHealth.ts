@@ -1,4 +1,4 @@
-import { problemOf } from '@/rules/health/syncProblem';
+import { getSyncProblem } from '@/rules/health/syncProblem';
 import { HEALTH_KINDS, type KindOutcomes, type SyncProblem } from '@/types/health';
 import { letScreenDraw } from '@/utils/background';
 
@@ -9,23 +9,24 @@ export interface SyncResult {
   outcomes: KindOutcomes;
 }
 
-/** Reads each granted kind by itself, so that one failing does not stop the others. */
+/** Syncs each granted kind separately, so that one failure does not stop the others. Never rejects. */
 export async function syncHealth(
   context: SyncContext,
-  onProgress: (share: number) => void
+  onProgress: (progress: number) => void
 ): Promise<SyncResult> {
   const { health } = context.ports;
   const access = await health.checkAccess().catch(() => null);
-  if (access?.store !== 'ready') return { problem: access?.store ?? 'failed', outcomes: {} };
+  if (!access) return { problem: 'failed', outcomes: {} };
+  if (access.store !== 'ready') return { problem: access.store, outcomes: {} };
 
   const outcomes: KindOutcomes = {};
   for (const [index, kind] of HEALTH_KINDS.entries()) {
     if (context.signal.aborted) break;
     onProgress(index / HEALTH_KINDS.length);
     outcomes[kind] = access.granted.includes(kind)
-      ? await syncKind(context, kind).catch(health.faultOf)
+      ? await syncKind(context, kind).catch(health.classifyError)
       : 'denied';
     await letScreenDraw();
   }
-  return { problem: problemOf(outcomes), outcomes };
+  return { problem: getSyncProblem(outcomes), outcomes };
 }

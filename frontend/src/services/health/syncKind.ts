@@ -6,13 +6,13 @@ import { replaceSyncedSamples, selectSyncedSamples } from '@/services/database/h
 import { replaceLastRead, selectLastReads } from '@/services/database/healthSyncRepository';
 import type { Ports } from '@/services/ports';
 import type { HealthKind, HealthSample, KindOutcome } from '@/types/health';
-import type { DayRange } from '@/types/time';
+import type { DayRange, Moment } from '@/types/time';
 
 export const FIRST_READ_DAYS = 90;
-/** Read again at each sync, for samples that came late, changed or were deleted. */
+/** Read again by each sync, to pick up late, changed and deleted samples. */
 const TRAILING_DAYS = 7;
-/** Health Connect hides what is 30 days older than the grant, and hidden is not deleted. */
-const ALWAYS_VISIBLE_DAYS = 28;
+/** Health Connect hides records from 30 days before the grant, so an older absence is no deletion. */
+const DELETION_WINDOW_DAYS = 28;
 
 export interface SyncContext {
   db: Database;
@@ -20,58 +20,78 @@ export interface SyncContext {
   signal: AbortSignal;
 }
 
-/** A store may give old times in the phone's new zone. A night stays where it was slept. */
-function isUnchanged(a: HealthSample, b: HealthSample): boolean {
+interface SampleDiff {
+  current: HealthSample[];
+  /** Stored samples that the health store has since changed or deleted. */
+  stale: HealthSample[];
+  hasChanges: boolean;
+}
+
+/** Ignores UTC offsets: HealthKit reports old samples in the phone's current time zone. */
+function isSameSample(a: HealthSample, b: HealthSample): boolean {
   return a.id === b.id && a.value === b.value && a.end.epochMs === b.end.epochMs;
 }
 
-/** What the store has in the range now, and the samples from it that it no longer has. */
-async function compareWithStore(
+async function diffSamples(
   { db, ports }: SyncContext,
   kind: HealthKind,
   { from, to }: DayRange
-): Promise<{ current: HealthSample[]; gone: HealthSample[]; hasNews: boolean }> {
-  // The first date's night began the evening before.
-  const withEve = { from: shiftDay(from, -1), to };
-  const readings = await ports.health.read(kind, withEve);
-  const synced = await db.read((sql) => selectSyncedSamples(sql, withEve));
+): Promise<SampleDiff> {
+  // The sleep dated `from` starts on the previous date.
+  const paddedRange = { from: shiftDay(from, -1), to };
+  const readings = await ports.health.read(kind, paddedRange);
+  const synced = await db.read((sql) => selectSyncedSamples(sql, paddedRange));
   const stored = synced.filter((sample) => kindOf(sample) === kind);
-  const isAskedFor = (sample: HealthSample): boolean =>
+  const isRequested = (sample: HealthSample): boolean =>
     dateOf(sample) >= from && dateOf(sample) <= to;
 
   const current = summarise(readings.filter(isInRange))
-    .map((sample) => stored.find((old) => isUnchanged(old, sample)) ?? sample)
-    .filter((sample) => isAskedFor(sample) && isInRange(sample));
-  const visibleFrom = shiftDay(to, -ALWAYS_VISIBLE_DAYS);
-  const gone = stored.filter(
-    (old) => !current.includes(old) && isAskedFor(old) && dateOf(old) >= visibleFrom
+    .map((sample) => stored.find((existing) => isSameSample(existing, sample)) ?? sample)
+    .filter((sample) => isRequested(sample) && isInRange(sample));
+  const deletionWindowStart = shiftDay(to, -DELETION_WINDOW_DAYS);
+  const stale = stored.filter(
+    (sample) =>
+      !current.includes(sample) && isRequested(sample) && dateOf(sample) >= deletionWindowStart
   );
-  const hasNews = gone.length > 0 || current.some((sample) => !stored.includes(sample));
-  return { current, gone, hasNews };
+  const hasChanges = stale.length > 0 || current.some((sample) => !stored.includes(sample));
+  return { current, stale, hasChanges };
 }
 
-/** Brings one kind up to date. It rejects when the read fails, and an empty read changes nothing. */
+async function getReadRange(
+  { db, ports }: SyncContext,
+  kind: HealthKind,
+  now: Moment
+): Promise<DayRange> {
+  const today = calendarDateOf(now);
+  const lastReadMs = (await db.read(selectLastReads))[kind];
+  if (lastReadMs === undefined) return rangeEnding(today, FIRST_READ_DAYS);
+  // `lastReadMs` is in the future after the clock has been set back.
+  const lastReadDate = calendarDateOf(ports.clock.at(Math.min(lastReadMs, now.epochMs)));
+  return { from: shiftDay(lastReadDate, -TRAILING_DAYS), to: today };
+}
+
+/** Updates the stored samples of `kind`. Rejects when the read fails; an empty read changes nothing. */
 export async function syncKind(context: SyncContext, kind: HealthKind): Promise<KindOutcome> {
   const { db, ports, signal } = context;
   const now = ports.clock.now();
-  const history = rangeEnding(calendarDateOf(now), FIRST_READ_DAYS);
-  const { [kind]: lastReadMs } = await db.read(selectLastReads);
-  const from = lastReadMs
-    ? shiftDay(calendarDateOf(ports.clock.at(Math.min(lastReadMs, now.epochMs))), -TRAILING_DAYS)
-    : history.from;
+  const range = await getReadRange(context, kind, now);
 
-  let found = await compareWithStore(context, kind, { from, to: history.to });
-  // Withdrawn access also reads as empty. Older samples prove that these really were deleted.
-  if (found.current.length === 0 && found.gone.length > 0) {
-    found = await compareWithStore(context, kind, history);
+  let diff = await diffSamples(context, kind, range);
+  // Revoked access also reads as empty. Older samples prove that the stale ones were deleted.
+  if (diff.current.length === 0 && diff.stale.length > 0) {
+    diff = await diffSamples(context, kind, rangeEnding(range.to, FIRST_READ_DAYS));
   }
-  const { current, gone, hasNews } = found;
+  const { current, stale, hasChanges } = diff;
   if (current.length === 0) return 'empty';
 
-  await db.write(hasNews ? ['health'] : [], async (sql) => {
-    if (signal.aborted) return;
-    if (hasNews) await replaceSyncedSamples(sql, current, gone);
-    await replaceLastRead(sql, kind, now.epochMs);
-  });
-  return 'read';
+  try {
+    await db.write(hasChanges ? ['health'] : [], async (sql) => {
+      if (signal.aborted) return;
+      if (hasChanges) await replaceSyncedSamples(sql, current, stale);
+      await replaceLastRead(sql, kind, now.epochMs);
+    });
+    return 'read';
+  } catch {
+    return 'unsaved';
+  }
 }

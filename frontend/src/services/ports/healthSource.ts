@@ -18,8 +18,8 @@ export interface HealthSource {
   requestAccess(): Promise<HealthAccess>;
   /** What starts on these local dates. Sleep and workouts may overlap; steps never do. */
   read(kind: HealthKind, range: DayRange): Promise<HealthReading[]>;
-  /** What a rejection of `read` means. */
-  faultOf(error: unknown): HealthFault;
+  /** Maps a rejection of `read` to a fault. */
+  classifyError(error: unknown): HealthFault;
   openSettings(): Promise<void>;
   /** Absent where the store is part of the system. */
   openInstallPage?(): Promise<void>;
