@@ -12,7 +12,7 @@ const GROUP_NAMES: Record<HealthMetric, Record<LinkSide, string>> = {
   sleep: { lower: 'shorter nights', higher: 'longer nights' },
   steps: { lower: 'fewer steps', higher: 'more steps' },
   exercise: { lower: 'less exercise', higher: 'more exercise' },
-  hr: { lower: 'a lower heart rate', higher: 'a higher heart rate' },
+  hr: { lower: 'a slower pulse', higher: 'a faster pulse' },
   hrv: { lower: 'lower variability', higher: 'higher variability' },
 };
 const ANY_EXERCISE_GROUP_NAMES = { lower: 'no exercise', higher: 'exercise' };
@@ -28,6 +28,12 @@ export function getGroupLabel(link: HealthLink, side: LinkSide): string {
   const prefixByLag =
     link.metric === 'sleep' ? ['After', 'Second day after'] : ['Days with', 'After days with'];
   return `${prefixByLag[link.lagDays]} ${names[side]}`;
+}
+
+/** "Split at 6 h 30"; null when the group labels already say where. */
+export function describeSplit(link: HealthLink): string | null {
+  if (!link.groups || isSplitByAnyExercise(link)) return null;
+  return `Split at ${formatMeasure(link.metric, link.groups.threshold)}`;
 }
 
 /** "under 6 h 30" or "9,000 steps or more". */

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { radius, space, themedStyles } from '@/theme';
 
@@ -11,13 +11,20 @@ interface FigureTilesProps {
   compact?: boolean;
 }
 
-/** Renders `figures` as one row of equal-width tiles. Each `label` must be unique. */
+const MIN_TILE_WIDTH = 64;
+
+/** Renders `figures` as a row of tiles that wraps at large text sizes. Each `label` must be unique. */
 export function FigureTiles({ figures, compact = false }: FigureTilesProps): ReactElement {
   const styles = useStyles();
+  const minWidth = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   return (
     <View style={styles.row}>
       {figures.map(({ value, label }) => (
-        <View key={label} accessible style={[styles.tile, compact && styles.compactTile]}>
+        <View
+          key={label}
+          accessible
+          style={[styles.tile, compact && styles.compactTile, { minWidth }]}
+        >
           <Text variant={compact ? 'strong' : 'section'} color="accent" centered>
             {value}
           </Text>
@@ -31,7 +38,7 @@ export function FigureTiles({ figures, compact = false }: FigureTilesProps): Rea
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', gap: space.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.sm },
   tile: {
     flex: 1,
     paddingVertical: space.md,

@@ -17,7 +17,7 @@ export function FindingCaveats({ link }: { link: HealthLink }): ReactElement {
       {link.sameFindingAs && (
         <Notice
           icon="link-outline"
-          message={`Your ${inSentence(getMeasureName(link))} and ${inSentence(getMeasureName(link.sameFindingAs))} pick out mostly the same days, so they are really one finding.`}
+          message={`Your ${inSentence(getMeasureName(link))} and ${inSentence(getMeasureName(link.sameFindingAs))} tend to move together, so they are really one finding.`}
         />
       )}
     </>

@@ -7,22 +7,22 @@ import { IconTile } from '@/components/icons/IconTile';
 import { Row } from '@/components/layout/Flex';
 import { space } from '@/theme';
 import type { HealthLink } from '@/types/health';
-import { getMeasureName } from '@/utils/describeHealth';
 
 import { METRIC_EMBLEMS } from './emblems';
 import { VerdictPill } from './VerdictPill';
 
 interface LinkHeaderProps {
   link: HealthLink;
+  title: string;
   hasChevron?: boolean;
 }
 
-export function LinkHeader({ link, hasChevron = false }: LinkHeaderProps): ReactElement {
+export function LinkHeader({ link, title, hasChevron = false }: LinkHeaderProps): ReactElement {
   return (
     <Row>
       <IconTile {...METRIC_EMBLEMS[link.metric]} />
       <Row grow spread wrap gap="xs" style={styles.title}>
-        <Text variant="strong">{getMeasureName(link)}</Text>
+        <Text variant="strong">{title}</Text>
         <VerdictPill link={link} />
       </Row>
       {hasChevron && <Icon name="chevron-forward" size={18} />}

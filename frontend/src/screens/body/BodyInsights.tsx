@@ -1,32 +1,19 @@
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/base/Button';
 import { Text } from '@/components/base/Text';
 import { Column } from '@/components/layout/Flex';
 import { NOT_A_DIAGNOSIS } from '@/config/messages';
 import { useHealthState } from '@/hooks/useHealth';
 import { useStack } from '@/hooks/useStack';
 import { isFinding } from '@/rules/health/sameFinding';
+import { LastSyncedLink } from '@/screens/healthSync/LastSyncedLink';
 import { SyncStatusNotice } from '@/screens/healthSync/SyncStatusNotice';
-import { useLastSyncedText } from '@/screens/healthSync/useLastSyncedText';
 import type { HealthAnalysis, HealthLink } from '@/types/health';
 
 import { FindingCard } from './FindingCard';
 import { LatestFigures } from './LatestFigures';
 import { MeasureRow } from './MeasureRow';
 import { NoFindingsCard } from './NoFindingsCard';
-
-function LastSyncedButton(): ReactElement {
-  const stack = useStack();
-  return (
-    <Button
-      label={useLastSyncedText()}
-      variant="text"
-      icon="sync-outline"
-      onPress={() => stack.navigate('HealthSync')}
-    />
-  );
-}
 
 export function BodyInsights({ analysis }: { analysis: HealthAnalysis }): ReactElement {
   const stack = useStack();
@@ -59,7 +46,7 @@ export function BodyInsights({ analysis }: { analysis: HealthAnalysis }): ReactE
         ))}
       </Column>
       {isPartialGrant && <SyncStatusNotice />}
-      <LastSyncedButton />
+      <LastSyncedLink />
       <Text variant="caption" color="secondary" centered>
         {NOT_A_DIAGNOSIS}
       </Text>

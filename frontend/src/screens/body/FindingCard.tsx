@@ -11,6 +11,7 @@ import { Column } from '@/components/layout/Flex';
 import { rangeEnding } from '@/rules/days';
 import { buildTimeline } from '@/rules/health/timeline';
 import type { HealthAnalysis, HealthFinding } from '@/types/health';
+import { getMeasureName } from '@/utils/describeHealth';
 import { describeLink } from '@/utils/describeHealthLink';
 
 interface FindingCardProps {
@@ -26,7 +27,7 @@ export function FindingCard({ analysis, link, onPress }: FindingCardProps): Reac
   const hasChart = link.verdict === 'clear' && !link.sameFindingAs;
   return (
     <Card onPress={onPress}>
-      <LinkHeader link={link} hasChevron />
+      <LinkHeader link={link} title={getMeasureName(link)} hasChevron />
       <Text>{describeLink(link)}</Text>
       <GroupComparison link={link} />
       <FindingCaveats link={link} />

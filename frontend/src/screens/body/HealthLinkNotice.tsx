@@ -13,7 +13,7 @@ function getTitle({ link, figure }: ActiveLink): string {
   if (link.metric !== 'sleep') {
     return `${getMeasureName(link)} ${link.lagDays === 0 ? 'today' : 'yesterday'}: ${value}`;
   }
-  const night = link.worseWhen === 'lower' ? 'A short night' : 'A long night';
+  const night = link.worseWhen === 'lower' ? 'A shorter night' : 'A longer night';
   return link.lagDays === 0 ? `${night}: ${value}` : `${night} before yesterday: ${value}`;
 }
 

@@ -13,7 +13,7 @@ export function NoFindingsCard({ links }: { links: HealthLink[] }): ReactElement
       <StatusCard
         emblem={{ icon: 'checkmark-circle-outline', tone: 'green' }}
         title="No clear link so far"
-        message="That is worth knowing: nothing here goes with your symptoms more than chance would. A faint link can take three months to show, so Tumwell keeps looking."
+        message="That is worth knowing: none of these stands out from chance. A faint link can take months to show, so Tumwell keeps looking."
       />
     );
   }

@@ -5,6 +5,8 @@ import { Button } from '@/components/base/Button';
 import { ListRow } from '@/components/base/ListRow';
 import { METRIC_EMBLEMS } from '@/components/health/emblems';
 import { Section } from '@/components/layout/Section';
+import { useIsFirstSync } from '@/hooks/useHealth';
+import { FirstSyncProgress } from '@/screens/healthSync/FirstSyncProgress';
 import { HealthSyncRow } from '@/screens/healthSync/HealthSyncRow';
 import { useSyncStatus } from '@/screens/healthSync/useSyncStatus';
 
@@ -26,23 +28,25 @@ const EXAMPLE_QUESTIONS = [
   },
 ];
 
-export function NoHealthData(): ReactElement {
+function SyncState(): ReactElement {
+  const isFirstSync = useIsFirstSync();
   const syncStatus = useSyncStatus();
+  if (isFirstSync) return <FirstSyncProgress />;
+  if (!syncStatus) return <HealthSyncRow />;
+  const { emblem, title, message, actions } = syncStatus;
+  return (
+    <BlankSlate emblem={emblem} title={title} message={message}>
+      {actions.map((action, index) => (
+        <Button key={index} {...action} variant={index === 0 ? 'primary' : 'text'} />
+      ))}
+    </BlankSlate>
+  );
+}
+
+export function NoHealthData(): ReactElement {
   return (
     <>
-      {syncStatus ? (
-        <BlankSlate
-          emblem={syncStatus.emblem}
-          title={syncStatus.title}
-          message={syncStatus.message}
-        >
-          {syncStatus.actions.map((action, index) => (
-            <Button key={index} {...action} variant={index === 0 ? 'primary' : 'text'} />
-          ))}
-        </BlankSlate>
-      ) : (
-        <HealthSyncRow />
-      )}
+      <SyncState />
       <Section title="What you can find out">
         {EXAMPLE_QUESTIONS.map((question) => (
           <ListRow key={question.title} {...question} />

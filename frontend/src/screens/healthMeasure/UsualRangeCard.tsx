@@ -50,7 +50,7 @@ export function UsualRangeCard({ analysis, metric }: UsualRangeCardProps): React
             <Column gap="xxs">
               <Text variant="headline">{formatUsualRange(metric, range)}</Text>
               <Text variant="caption" color="secondary">
-                The middle half of your last {figures.length} days with data
+                About half of your days fall in this range.
               </Text>
             </Column>
             {range.min < range.max && <UsualRangeBar range={range} latest={latest} />}

@@ -9,7 +9,7 @@ import { PairedDaysProgress } from '@/components/health/PairedDaysProgress';
 import { isFinding } from '@/rules/health/sameFinding';
 import { TrendPart } from '@/screens/trends/TrendPanel';
 import type { HealthLink } from '@/types/health';
-import { describeLink } from '@/utils/describeHealthLink';
+import { describeLink, describeSplit } from '@/utils/describeHealthLink';
 
 function describeVerdict(link: HealthLink): string {
   if (isFinding(link)) return describeLink(link);
@@ -21,11 +21,11 @@ function describeVerdict(link: HealthLink): string {
 export function VerdictCard({ link }: { link: HealthLink }): ReactElement {
   return (
     <Card>
-      <LinkHeader link={link} />
+      <LinkHeader link={link} title="With symptoms" />
       <Text>{describeVerdict(link)}</Text>
       {link.verdict === 'tooFewDays' && <PairedDaysProgress pairedDays={link.pairedDays} />}
       {link.groups && (
-        <TrendPart title="Average symptom load">
+        <TrendPart title="Average symptom load" note={describeSplit(link)}>
           <GroupComparison link={link} />
         </TrendPart>
       )}
