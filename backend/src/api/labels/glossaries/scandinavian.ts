@@ -30,5 +30,6 @@ export const SCANDINAVIAN: Glossary = {
     pineapple = ananas; banana = banan; lemon = citron, sitron; orange = apelsin, appelsin;
     cauliflower = blomkål; olive = oliv; carrot = morot, morötter, gulrot, gulerod;
     strawberry = jordgubb, jordbær; peach = persika, fersken; plum = plommon, plomme;
+    egg yolk = äggula, eggeplomme, æggeblomme;
     preservative = konservering; ingredient = ingredienser`,
 };
