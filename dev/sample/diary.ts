@@ -1,6 +1,6 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import { calendarDateOf, dayNumber, daysIn, rangeEnding } from '@/rules/days';
+import { calendarDateOf, daysIn, rangeEnding } from '@/rules/days';
 import { ofKind } from '@/rules/diaryDays';
 import { itemOf } from '@/rules/mealItems';
 import type { Clock } from '@/services/ports/clock';
@@ -11,6 +11,7 @@ import { findFoodByName } from '@tumwell/common/foods/table';
 
 import { sampleBodyOn, SHORT_NIGHT_MINUTES } from './body';
 import { seededChance } from './chance';
+import { getSampleSeed } from './cycle';
 import { SAMPLE_MENU } from './menu';
 
 const GARLIC_DELAY_HOURS = 18;
@@ -24,7 +25,7 @@ function itemNamed(name: string): MealItem {
 
 /** Garlic bloats this person the next day, and a short night makes for a bad one. */
 function liveDay(date: DayKey, clock: Clock): Entry[] {
-  const chance = seededChance(dayNumber(date));
+  const chance = seededChance(getSampleSeed(date));
   const midnight = clock.atLocalTime(date, 0).epochMs;
   const entries: Entry[] = [];
   function log(hour: number, details: EntryDetails): void {

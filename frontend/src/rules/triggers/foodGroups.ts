@@ -11,6 +11,8 @@ interface ExposedFood extends Pick<TriggerCandidate, 'ingredientId' | 'name' | '
 
 /** Foods with identical exposures. They are perfectly confounded, so they are scored as one. */
 export interface FoodGroup {
+  /** Identifies the set of exposures. */
+  key: string;
   /** High-FODMAP foods first. */
   foods: ExposedFood[];
   exposures: Meal[];
@@ -51,7 +53,7 @@ export function groupFoods(meals: Meal[]): FoodGroup[] {
   const groups = new Map<string, FoodGroup>();
   for (const food of foods) {
     const key = JSON.stringify(food.exposures.map(({ id }) => id));
-    const group = groups.get(key) ?? { foods: [], exposures: food.exposures };
+    const group = groups.get(key) ?? { key, foods: [], exposures: food.exposures };
     group.foods.push(food);
     groups.set(key, group);
   }

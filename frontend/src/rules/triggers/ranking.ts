@@ -7,7 +7,7 @@ import type { FoodGroup } from './foodGroups';
 import { fitTriggerModel } from './model/bayesFactor';
 import { getReactionWindow } from './model/delays';
 import { calculateExposureTerms, type ExposureTerm, fitNullModel } from './model/exposureTerms';
-import { getControlTimes } from './outcomes';
+import { getControlTimes, selectInWindow } from './outcomes';
 import type { Timeline } from './timeline';
 
 export interface RankedGroup extends FoodGroup {
@@ -16,12 +16,21 @@ export interface RankedGroup extends FoodGroup {
   reactionWindow: ReactionWindow;
 }
 
+/** Prior odds of a high-FODMAP food against any other. They only decide near ties. */
+const HIGH_FODMAP_PRIOR_ODDS = 2;
+
+function getLogPosteriorOdds({ foods, logBayesFactor }: RankedGroup): number {
+  const isHighFodmap = foods.some(({ hasHighFodmapPortion }) => hasHighFodmapPortion);
+  return logBayesFactor + (isHighFodmap ? Math.log(HIGH_FODMAP_PRIOR_ODDS) : 0);
+}
+
 /** Scores how well each of `groups` explains `episodes`, and returns them best first. */
 export function* rankFoodGroups(
   groups: FoodGroup[],
   episodes: Episode[],
   timeline: Timeline
 ): Work<RankedGroup[]> {
+  if (groups.length === 0) return [];
   const fittedEpisodes = fitNullModel(episodes, timeline);
   const termsByMeal = new Map<Meal, ExposureTerm[]>();
   for (const meal of timeline.meals) {
@@ -30,7 +39,7 @@ export function* rankFoodGroups(
   }
 
   const ranking: RankedGroup[] = [];
-  for (const { foods, exposures } of groups) {
+  for (const { key, foods, exposures } of groups) {
     const terms = exposures.map((meal) => termsByMeal.get(meal)!);
     const foodFit = yield* fitTriggerModel(terms, episodes.length);
     const reactionWindow = getReactionWindow(foodFit.delay, timeline.wakingHour);
@@ -46,7 +55,15 @@ export function* rankFoodGroups(
       const controlFit = yield* fitTriggerModel(terms, episodes.length);
       logBayesFactor -= Math.max(0, controlFit.logBayesFactor);
     }
-    ranking.push({ foods, exposures, logBayesFactor, reactionWindow });
+    ranking.push({ key, foods, exposures, logBayesFactor, reactionWindow });
   }
-  return ranking.sort((a, b) => b.logBayesFactor - a.logBayesFactor);
+  return ranking.sort((a, b) => getLogPosteriorOdds(b) - getLogPosteriorOdds(a));
+}
+
+/** Returns the `episodes` that are outside every reaction window of `group`. */
+export function selectUnexplained(episodes: Episode[], group: RankedGroup): Episode[] {
+  const explained = new Set(
+    group.exposures.flatMap(({ at }) => selectInWindow(episodes, at, group.reactionWindow))
+  );
+  return episodes.filter((episode) => !explained.has(episode));
 }

@@ -1,11 +1,9 @@
 import { hoursBetween } from '@/rules/moments';
-import type { Meal } from '@/types/entries';
-import type { ReactionWindow } from '@/types/triggers';
 
 import type { Episode } from './episodes';
 import { LOOK_BACK_HOURS } from './limits';
-import { getOutcome, selectInWindow } from './outcomes';
-import type { RankedGroup } from './ranking';
+import { getOutcome } from './outcomes';
+import { type RankedGroup, selectUnexplained } from './ranking';
 import { HOURS_PER_DAY } from './sleep';
 import type { Timeline } from './timeline';
 import { selectBetween } from './timeSearch';
@@ -13,17 +11,7 @@ import { selectBetween } from './timeSearch';
 const MIN_UNEXPOSED_DAY_FRACTION = 0.2;
 const MIN_FOLLOWED_FRACTION = 0.5;
 const MAX_UNEXPLAINED_PER_FOLLOWED = 0.25;
-const MAX_WINDOW_COVERAGE = 0.6;
-
-/** Returns the episodes outside the reaction window of every one of `exposures`. */
-export function selectUnexplained(
-  episodes: Episode[],
-  exposures: Meal[],
-  window: ReactionWindow
-): Episode[] {
-  const explained = new Set(exposures.flatMap(({ at }) => selectInWindow(episodes, at, window)));
-  return episodes.filter((episode) => !explained.has(episode));
-}
+const MAX_EXPECTED_CHANCE_MATCHES = 0.2;
 
 function hasUnexposedDays({ exposures }: RankedGroup, { periods }: Timeline): boolean {
   const unexposedDays = periods.filter(
@@ -50,22 +38,24 @@ export function findSoleExplanation(
   episodes: Episode[],
   timeline: Timeline
 ): RankedGroup | undefined {
-  const [best, ...alternatives] = ranking.filter((group) => hasUnexposedDays(group, timeline));
+  const eligible = ranking.filter((group) => hasUnexposedDays(group, timeline));
+  const [best] = eligible;
   if (!best) return undefined;
   // Among several foods, one is likely to match two symptoms by chance.
-  const minFollowedCount = alternatives.length > 0 ? 3 : 2;
+  const minFollowedCount = eligible.length > 1 ? 3 : 2;
 
   function isSoleExplanation(group: RankedGroup): boolean {
     const { exposures, reactionWindow } = group;
     const outcomes = exposures.map(({ at }) => getOutcome(at, reactionWindow, timeline));
     const observedCount = outcomes.filter(({ isCensored }) => !isCensored).length;
     const followedCount = outcomes.filter(({ symptoms }) => symptoms.length > 0).length;
-    const unexplainedCount = selectUnexplained(episodes, exposures, reactionWindow).length;
+    const unexplainedCount = selectUnexplained(episodes, group).length;
+    const chanceProbability = calculateCoverage(group, timeline) ** followedCount;
     return (
       Math.min(followedCount, episodes.length - unexplainedCount) >= minFollowedCount &&
       followedCount >= MIN_FOLLOWED_FRACTION * observedCount &&
       unexplainedCount <= MAX_UNEXPLAINED_PER_FOLLOWED * followedCount &&
-      calculateCoverage(group, timeline) <= MAX_WINDOW_COVERAGE
+      chanceProbability * eligible.length <= MAX_EXPECTED_CHANCE_MATCHES
     );
   }
 

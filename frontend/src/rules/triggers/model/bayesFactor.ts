@@ -3,7 +3,9 @@ import type { Work } from '@/types/work';
 
 import { DELAY_DISTRIBUTIONS, type DelayDistribution } from './delays';
 import type { ExposureTerm } from './exposureTerms';
+import { calculateLogLikelihoodRatio, type TriggerParameters } from './likelihood';
 import { calculateLogSumExp } from './probability';
+import { MIXED_PROFILE_INDEX } from './symptomProfile';
 
 interface TriggerModelFit {
   /** log(P(diary | the food is a trigger) / P(diary | background symptoms only)). */
@@ -12,12 +14,11 @@ interface TriggerModelFit {
   delay: DelayDistribution;
 }
 
-interface TriggerParameters {
-  /** Probability that an exposure causes a logged reaction. */
-  reactionProbability: number;
-  /** Index into `SYMPTOM_TYPES`. */
-  primaryTypeIndex: number;
-  prior: number;
+interface DelayFit {
+  delay: DelayDistribution;
+  terms: ExposureTerm[];
+  /** log(prior × likelihood ratio). */
+  logWeight: number;
 }
 
 const REACTION_PROBABILITIES = [
@@ -25,50 +26,23 @@ const REACTION_PROBABILITIES = [
   { reactionProbability: 0.35, prior: 0.1 },
 ];
 
-const PARAMETER_GRID: TriggerParameters[] = REACTION_PROBABILITIES.flatMap(
-  ({ reactionProbability, prior }) =>
-    SYMPTOM_TYPES.map((_, primaryTypeIndex) => ({
-      reactionProbability,
-      primaryTypeIndex,
-      prior: prior / SYMPTOM_TYPES.length,
-    }))
+const PARAMETER_GRID = REACTION_PROBABILITIES.flatMap(({ reactionProbability, prior }) =>
+  SYMPTOM_TYPES.map((_, profileIndex) => ({
+    parameters: { reactionProbability, profileIndex },
+    prior: prior / SYMPTOM_TYPES.length,
+  }))
 );
 
-const MIN_BACKGROUND_FRACTION = 0.3;
+// For speed, each delay is screened at one parameter value, and only the best get the full grid.
+// Dropping the others makes the Bayes factor a slight underestimate.
+const SCREENING_PARAMETERS: TriggerParameters = {
+  reactionProbability: 0.6,
+  profileIndex: MIXED_PROFILE_INDEX,
+};
+const SHORTLIST_SIZE = 3;
 
-/**
- * Null hypothesis: episodes are a Poisson process at the baseline rate. Alternative: each exposure
- * also causes at most one episode, and the baseline is scaled down to keep the expected total.
- */
-function calculateLogLikelihoodRatio(
-  terms: ExposureTerm[],
-  { reactionProbability, primaryTypeIndex }: TriggerParameters,
-  episodeCount: number
-): number {
-  let expectedReactionCount = 0;
-  for (const term of terms) expectedReactionCount += reactionProbability * term.observedProbability;
-  const backgroundFraction = Math.max(
-    MIN_BACKGROUND_FRACTION,
-    1 - expectedReactionCount / episodeCount
-  );
-  let logRatio = episodeCount * (Math.log(backgroundFraction) + 1 - backgroundFraction);
-
-  // An episode has one cause, so each exposure can claim only what earlier ones left unassigned.
-  const unassigned = new Float64Array(episodeCount).fill(1);
-  const reactionWeight = reactionProbability / backgroundFraction;
-  for (const { observedProbability, matches } of terms) {
-    // Either no reaction was logged, or the reaction is one of `matches`.
-    let exposureRatio = 1 - reactionProbability * observedProbability;
-    for (const { episodeIndex, ratios } of matches) {
-      exposureRatio += reactionWeight * ratios[primaryTypeIndex]! * unassigned[episodeIndex]!;
-    }
-    for (const { episodeIndex, ratios } of matches) {
-      const matchRatio = reactionWeight * ratios[primaryTypeIndex]! * unassigned[episodeIndex]!;
-      unassigned[episodeIndex]! *= 1 - matchRatio / exposureRatio;
-    }
-    logRatio += Math.log(exposureRatio);
-  }
-  return logRatio;
+function sortByWeight(fits: DelayFit[]): DelayFit[] {
+  return fits.sort((a, b) => b.logWeight - a.logWeight);
 }
 
 /**
@@ -81,16 +55,24 @@ export function* fitTriggerModel(
 ): Work<TriggerModelFit> {
   if (episodeCount === 0) return { logBayesFactor: 0, delay: DELAY_DISTRIBUTIONS.at(-1)! };
 
-  const logWeights: number[] = [];
+  const screenedFits: DelayFit[] = [];
   for (const [delayIndex, delay] of DELAY_DISTRIBUTIONS.entries()) {
     const terms = termsByExposure.map((exposureTerms) => exposureTerms[delayIndex]!);
-    const weightedRatios = PARAMETER_GRID.map(
-      (parameters) =>
-        Math.log(parameters.prior) + calculateLogLikelihoodRatio(terms, parameters, episodeCount)
-    );
-    logWeights.push(Math.log(delay.prior) + calculateLogSumExp(weightedRatios));
-    yield;
+    const logRatio = calculateLogLikelihoodRatio(terms, SCREENING_PARAMETERS, episodeCount);
+    screenedFits.push({ delay, terms, logWeight: Math.log(delay.prior) + logRatio });
   }
-  const bestIndex = logWeights.indexOf(Math.max(...logWeights));
-  return { logBayesFactor: calculateLogSumExp(logWeights), delay: DELAY_DISTRIBUTIONS[bestIndex]! };
+
+  const fits: DelayFit[] = [];
+  for (const { delay, terms } of sortByWeight(screenedFits).slice(0, SHORTLIST_SIZE)) {
+    yield;
+    const logWeights = PARAMETER_GRID.map(
+      ({ parameters, prior }) =>
+        Math.log(delay.prior * prior) + calculateLogLikelihoodRatio(terms, parameters, episodeCount)
+    );
+    fits.push({ delay, terms, logWeight: calculateLogSumExp(logWeights) });
+  }
+  return {
+    logBayesFactor: calculateLogSumExp(fits.map(({ logWeight }) => logWeight)),
+    delay: sortByWeight(fits)[0]!.delay,
+  };
 }

@@ -14,7 +14,7 @@ interface FittedEpisode extends Episode {
   index: number;
   /** Episodes per hour at this time, under the null hypothesis. */
   baselineRate: number;
-  /** Likelihood ratio of its type and severity, for each primary symptom type. */
+  /** Likelihood ratio of its type and severity, for each symptom profile. */
   profileRatios: number[];
 }
 
@@ -26,14 +26,13 @@ export interface ExposureTerm {
 }
 
 /** An episode that could be the reaction to an exposure. */
-interface EpisodeMatch {
-  episodeIndex: number;
-  /** Its likelihood as that reaction over its likelihood as background, for each primary type. */
-  ratios: number[];
+interface EpisodeMatch extends Pick<FittedEpisode, 'index' | 'profileRatios'> {
+  /** The density of a reaction at the episode's time, divided by the baseline rate. */
+  timingRatio: number;
 }
 
-/** Matches with a lower density per hour have no effect on the result, and are skipped for speed. */
-const MIN_DENSITY = 0.001;
+/** Matches with a lower density per hour barely affect the result, and are skipped for speed. */
+const MIN_DENSITY = 0.002;
 
 export function fitNullModel(episodes: Episode[], timeline: Timeline): FittedEpisode[] {
   const estimateBaselineRate = fitBaselineRate(episodes, timeline);
@@ -67,9 +66,8 @@ export function calculateExposureTerms(
     for (const { episode, lagHours, hoursSinceWaking } of laterEpisodes) {
       const density = calculateReportDensity(delay, lagHours, hoursSinceWaking);
       if (density < MIN_DENSITY) continue;
-      const timingRatio = density / episode.baselineRate;
-      const ratios = episode.profileRatios.map((profileRatio) => timingRatio * profileRatio);
-      term.matches.push({ episodeIndex: episode.index, ratios });
+      const { index, baselineRate, profileRatios } = episode;
+      term.matches.push({ index, timingRatio: density / baselineRate, profileRatios });
     }
     return term;
   });

@@ -1,4 +1,4 @@
-import { cumulativeStdNormalProbability, sum } from 'simple-statistics';
+import { sum } from 'simple-statistics';
 
 export interface NormalDistribution {
   mean: number;
@@ -13,15 +13,17 @@ export function calculateDensity(distribution: NormalDistribution, value: number
   return Math.exp(-(zScore * zScore) / 2) / (standardDeviation * SQRT_TWO_PI);
 }
 
+/** The logistic approximation of the normal CDF. Its error is below 0.01, and it is much faster. */
+function approximateCdf({ mean, standardDeviation }: NormalDistribution, value: number): number {
+  return 1 / (1 + Math.exp((-1.702 * (value - mean)) / standardDeviation));
+}
+
 export function calculateIntervalProbability(
-  { mean, standardDeviation }: NormalDistribution,
+  distribution: NormalDistribution,
   lowerBound: number,
   upperBound: number
 ): number {
-  return (
-    cumulativeStdNormalProbability((upperBound - mean) / standardDeviation) -
-    cumulativeStdNormalProbability((lowerBound - mean) / standardDeviation)
-  );
+  return approximateCdf(distribution, upperBound) - approximateCdf(distribution, lowerBound);
 }
 
 /** Returns log(Σ exp(value)) without overflow. */

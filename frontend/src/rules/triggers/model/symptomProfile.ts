@@ -5,6 +5,12 @@ import { SYMPTOM_TYPES } from '@/types/entries';
 import type { Episode } from '../episodes';
 import { calculateDensity } from './probability';
 
+/**
+ * A symptom profile is a hypothesis for the types of a trigger's reactions. Profile `i` has the
+ * primary type `SYMPTOM_TYPES[i]`. The last profile, at this index, has no primary type.
+ */
+export const MIXED_PROFILE_INDEX = SYMPTOM_TYPES.length;
+
 /** Fraction of a trigger's reactions that have its primary symptom type. */
 const PRIMARY_TYPE_FRACTION = 0.7;
 const TYPE_PSEUDO_COUNT = 10;
@@ -15,7 +21,7 @@ const SEVERITY_DEVIATION = 1.9;
 
 /**
  * Returns a function that gives the likelihood ratio, reaction against background, of an episode's
- * type and severity. It has one value for each primary type, in the order of `SYMPTOM_TYPES`.
+ * type and severity. It has one value for each symptom profile.
  */
 export function fitSymptomProfile(episodes: Episode[]): (episode: Episode) => number[] {
   const typeCounts = new Map<string, number>();
@@ -39,11 +45,12 @@ export function fitSymptomProfile(episodes: Episode[]): (episode: Episode) => nu
     const secondaryProbability =
       (1 - PRIMARY_TYPE_FRACTION) * mean([backgroundProbability, UNIFORM_TYPE_PROBABILITY]);
 
-    return SYMPTOM_TYPES.map((primaryType) => {
+    const primaryTypeRatios = SYMPTOM_TYPES.map((primaryType) => {
       const primaryProbability = types.includes(primaryType)
         ? PRIMARY_TYPE_FRACTION / types.length
         : 0;
       return (severityRatio * (primaryProbability + secondaryProbability)) / backgroundProbability;
     });
+    return [...primaryTypeRatios, mean(primaryTypeRatios)];
   };
 }
