@@ -19,7 +19,7 @@ test('reports with an empty diary', async ({ phone }) => {
 });
 
 test('reports with the default range', async ({ phone }) => {
-  await phone.openSample({ switches: { premium: 'active' } });
+  await phone.openSample({ switches: { premium: 'premium' } });
   await phone.tap('More', 'Reports');
   await shoot(phone, 'reports');
   await createPdf(phone, { path: getPdfPath('14-days') });
@@ -50,7 +50,7 @@ test('the PDF of a flare at the print scale of iOS', async ({ phone }) => {
   await phone.openSample({
     entries: createFlareEntries(),
     settings: { conditions: [...CONDITIONS] },
-    switches: { premium: 'active' },
+    switches: { premium: 'premium' },
   });
   await phone.tap('More', 'Reports');
   await createPdf(phone, { path: getPdfPath('flare'), scale: IOS_PRINT_SCALE });

@@ -3,12 +3,12 @@ import type { ReactElement } from 'react';
 import { Page } from '@/components/layout/Page';
 import { WeeklyReportList } from '@/screens/weeklyReport/WeeklyReportList';
 
-import { PdfCard } from './PdfCard';
+import { PdfSection } from './PdfSection';
 
 export function ReportsScreen(): ReactElement {
   return (
     <Page title="Reports">
-      <PdfCard />
+      <PdfSection />
       <WeeklyReportList />
     </Page>
   );

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { Card } from '@/components/base/Card';
+import { HeroCard } from '@/components/base/HeroCard';
 import { Text } from '@/components/base/Text';
 import { LineChart } from '@/components/charts/LineChart';
+import type { ChartPoint } from '@/components/charts/types';
 import { Icon } from '@/components/icons/Icon';
 import { Column, Row } from '@/components/layout/Flex';
 import { radius, space, themedStyles, useTheme } from '@/theme';
@@ -11,8 +12,13 @@ import { countOf } from '@/utils/format';
 import { buildDailyPoints, describeSeries } from './dailyPoints';
 import type { Trends } from './useTrends';
 
-/** The axis starts at the first of these that every score reaches. */
-const AXIS_FLOORS = [60, 40, 20, 0];
+const AXIS_MIN_OPTIONS = [60, 40, 20, 0];
+
+/** Returns the highest of `AXIS_MIN_OPTIONS` that is <= every score in `points`. */
+function selectAxisMin(points: ChartPoint[]): number | undefined {
+  const scores = points.map(({ value }) => value).filter((value) => value !== null);
+  return AXIS_MIN_OPTIONS.find((option) => option <= Math.min(...scores));
+}
 
 function describeChange(score: number, before: number | null, length: number): string {
   const period = `the ${length} days before`;
@@ -29,11 +35,8 @@ export function ScoreTrend({ calendar, summary, scoreBefore }: Trends): ReactEle
   const change = score - (before ?? score);
   const points = buildDailyPoints(calendar, 'score');
   return (
-    <Card variant="hero">
+    <HeroCard title="Average wellness score" titleVariant="strong">
       <Column gap="xxs">
-        <Text role="heading" variant="strong" color="onFill">
-          Average wellness score
-        </Text>
         <Row gap="md">
           <Text variant="display" color="onFill">
             {score}
@@ -55,7 +58,7 @@ export function ScoreTrend({ calendar, summary, scoreBefore }: Trends): ReactEle
         points={points}
         summary={describeSeries('Wellness score', points)}
         tone="onFill"
-        min={AXIS_FLOORS.find((floor) => points.every(({ value }) => (value ?? floor) >= floor))}
+        min={selectAxisMin(points)}
         max={100}
       />
       {summary.loggedDays < calendar.length && (
@@ -63,7 +66,7 @@ export function ScoreTrend({ calendar, summary, scoreBefore }: Trends): ReactEle
           {summary.loggedDays} of {calendar.length} days logged
         </Text>
       )}
-    </Card>
+    </HeroCard>
   );
 }
 

@@ -56,7 +56,7 @@ function renderDocument(report: CareReport, body: Content): string {
         ${[BASE_STYLES, SUMMARY_STYLES, SECTION_STYLES]}
       </head>
       <body>
-        ${renderHeader(report)} ${body}
+        ${body}
       </body>
     </html>`.markup;
 }
@@ -70,12 +70,13 @@ export function* renderReport(
     sections.push(renderer(report));
     yield;
   }
-  if (report.days.length === 0) return renderDocument(report, [EMPTY_NOTICE, sections]);
+  const header = renderHeader(report);
+  if (report.days.length === 0) return renderDocument(report, [header, EMPTY_NOTICE, sections]);
 
-  const summaryPage = [renderRedFlags(report), renderFindings(report), renderTimeline(report)];
+  const summary = [header, renderRedFlags(report), renderFindings(report), renderTimeline(report)];
   const appendix = yield* renderAppendix(report, onProgress);
   return renderDocument(report, [
-    summaryPage,
+    html`<div class="summary-page">${summary}</div>`,
     html`<div class="page-break">${sections}</div>`,
     html`<div class="page-break">${appendix}</div>`,
   ]);

@@ -4,7 +4,7 @@ import type { DiaryDay } from '@/types/diary';
 import type { Entry, MealItem } from '@/types/entries';
 import type { CareReport } from '@/types/report';
 import type { Work } from '@/types/work';
-import { describeEntry } from '@/utils/describeEntry';
+import { describeEntry, summariseItems } from '@/utils/describeEntry';
 import { formatDay, formatNumber, formatTime, formatVolume, inSentence } from '@/utils/format';
 
 import { renderBold, renderFoodName, renderNote, renderSection, renderUserText } from '../elements';
@@ -25,7 +25,9 @@ function renderEntryDetails(report: CareReport, entry: Entry): Content {
   switch (entry.kind) {
     case 'meal': {
       const items = entry.items.map((item) => renderMealItem(report, item));
-      return [renderUserText(title), items.length > 0 && ': ', joinContent(items, '; ')];
+      if (items.length === 0) return renderUserText(title);
+      const hasCustomName = title !== summariseItems(entry.items);
+      return [hasCustomName && [renderUserText(title), ': '], joinContent(items, '; ')];
     }
     case 'symptom':
       return [renderBold(`${title}, ${entry.severity} of 10`), detail && html` <q>${detail}</q>`];

@@ -1,24 +1,37 @@
 import { LINK_WINDOW_DAYS } from '@/rules/health/pairs';
 import { isFinding } from '@/rules/health/sameFinding';
-import type { HealthLink } from '@/types/health';
+import type { HealthFinding, HealthLink, LinkSide } from '@/types/health';
 import type { CareReport } from '@/types/report';
 import { getMeasureName } from '@/utils/describeHealth';
-import { describeLink } from '@/utils/describeHealthLink';
-import { capitalise, formatDay } from '@/utils/format';
+import { describeLink, getGroupLabel } from '@/utils/describeHealthLink';
+import { formatAverage } from '@/utils/describePeriod';
+import { capitalise, countOf, formatDay, inSentence } from '@/utils/format';
 
-import { renderBold, renderSection } from '../elements';
+import { renderBold, renderNote, renderSection } from '../elements';
 import type { Content, Html } from '../html';
 import { renderTable, type TableColumn } from '../table';
 
 const COLUMNS: TableColumn[] = [
   { heading: 'Measure', widthPercent: 24 },
-  { heading: 'Finding', widthPercent: 68 },
-  { heading: 'Days', widthPercent: 8, align: 'right' },
+  { heading: 'Finding', widthPercent: 76 },
 ];
 
+function describeGroup(link: HealthFinding, side: LinkSide): string {
+  const { meanLoad, days: dayCount } = link.groups[side];
+  return `${getGroupLabel(link, side)}: average symptom load ${formatAverage(meanLoad)} (${countOf(dayCount, 'day')}).`;
+}
+
 function buildRow(link: HealthLink): Content[] {
-  const verdict = isFinding(link) && renderBold(`${capitalise(link.verdict)} link. `);
-  return [getMeasureName(link), [verdict, describeLink(link)], link.pairedDays];
+  if (!isFinding(link)) return [getMeasureName(link), describeLink(link)];
+  const relatedMeasure = link.sameFindingAs && inSentence(getMeasureName(link.sameFindingAs));
+  const findingCell = [
+    renderBold(`${capitalise(link.verdict)} link. `),
+    describeLink(link),
+    renderNote(describeGroup(link, 'lower')),
+    renderNote(describeGroup(link, 'higher')),
+    relatedMeasure && renderNote(`It moves with ${relatedMeasure}, so may be the same finding.`),
+  ];
+  return [getMeasureName(link), findingCell];
 }
 
 export function renderHealthLinks({ healthLinks, range }: CareReport): Html | null {

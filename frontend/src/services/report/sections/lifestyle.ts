@@ -9,6 +9,8 @@ import { renderSection, renderUserText } from '../elements';
 import type { Content, Html } from '../html';
 import { renderTable, type TableColumn } from '../table';
 
+type SupplementGroup = [Supplement, ...Supplement[]];
+
 const SUPPLEMENTS_TITLE = 'Supplements and medicines';
 
 const COLUMNS: TableColumn[] = [
@@ -17,13 +19,18 @@ const COLUMNS: TableColumn[] = [
   { heading: 'Times', widthPercent: 10, align: 'right' },
 ];
 
-function buildRow(entries: [Supplement, ...Supplement[]]): Content[] {
+/** Groups by case-insensitive `name`, most frequent first. */
+export function groupSupplements({ days }: CareReport): SupplementGroup[] {
+  return commonestFirst(entriesIn(days, 'supplement'), ({ name }) => name.toLowerCase());
+}
+
+function buildRow(entries: SupplementGroup): Content[] {
   const doses = new Set(entries.map(({ dose }) => dose).filter(Boolean));
   return [renderUserText(entries[0].name), [...doses].join('; '), formatNumber(entries.length)];
 }
 
-export function renderSupplements({ days }: CareReport): Html {
-  const groups = commonestFirst(entriesIn(days, 'supplement'), ({ name }) => name.toLowerCase());
+export function renderSupplements(report: CareReport): Html {
+  const groups = groupSupplements(report);
   if (groups.length === 0) return renderSection(SUPPLEMENTS_TITLE, 'None were logged.');
   return renderSection(SUPPLEMENTS_TITLE, 'As logged, the most often taken first.', [
     renderTable(COLUMNS, groups.map(buildRow)),

@@ -13,8 +13,8 @@ import { type Content, type Html, html } from '../html';
 import { renderTable, type TableColumn } from '../table';
 
 const MIN_SEVERE_VALUE = 7;
-/** WebKit does not repeat `thead` after a page break, so long ranges get one table per quarter. */
-const DAYS_PER_TABLE = 13 * daysInWeek;
+/** WebKit does not repeat `thead` after a page break, so a long range is split into tables. */
+const DAYS_PER_TABLE = 16 * daysInWeek;
 const LEGEND =
   'Each box holds the day’s worst severity. A well day (0) was marked “no symptoms”. An empty box is a day with no word on symptoms.';
 
@@ -35,8 +35,8 @@ function buildRow(week: Period): Content[] {
   return [formatRange(week), weekCell, symptomDays, wellDays, unknownDays, worstSeverity ?? '—'];
 }
 
-function renderWeekTable(quarter: Period): Html {
-  const weekdays = daysIn(rangeEnding(quarter.to, daysInWeek)).map(
+function renderWeekTable(period: Period): Html {
+  const weekdays = daysIn(rangeEnding(period.to, daysInWeek)).map(
     (day) => html`<span>${formatDay(day, 'shortName')}</span>`
   );
   const columns: TableColumn[] = [
@@ -47,14 +47,14 @@ function renderWeekTable(quarter: Period): Html {
     { heading: 'Not known', widthPercent: 12, align: 'right' },
     { heading: 'Worst', widthPercent: 7, align: 'right' },
   ];
-  return renderTable(columns, splitIntoPeriods(quarter, quarter.days, daysInWeek).map(buildRow));
+  return renderTable(columns, splitIntoPeriods(period, period.days, daysInWeek).map(buildRow));
 }
 
 export function renderSymptomWeeks({ range, days }: CareReport): Html[] {
-  const quarters = splitIntoPeriods(range, days, DAYS_PER_TABLE);
-  const loggedQuarters = quarters.filter((quarter) => quarter.days.length > 0);
-  return loggedQuarters.map((quarter, index) => {
-    const title = quarters.length > 1 ? `By week, ${formatRange(quarter, 'full')}` : 'By week';
-    return renderBlock(title, [index === 0 && renderNote(LEGEND), renderWeekTable(quarter)]);
+  const periods = splitIntoPeriods(range, days, DAYS_PER_TABLE);
+  const loggedPeriods = periods.filter((period) => period.days.length > 0);
+  return loggedPeriods.map((period, index) => {
+    const title = periods.length > 1 ? `By week, ${formatRange(period, 'full')}` : 'By week';
+    return renderBlock(title, [index === 0 && renderNote(LEGEND), renderWeekTable(period)]);
   });
 }

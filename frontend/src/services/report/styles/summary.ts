@@ -1,3 +1,4 @@
+import { PAPER } from '@/config/paper';
 import { lightPalette } from '@/theme/colors';
 import { lightTones } from '@/theme/tones';
 
@@ -5,7 +6,15 @@ import { html } from '../html';
 
 const { text, secondary, border, outline, sunken, page, fillEnd: accent } = lightPalette;
 
+/** WebKit prints 1.25 CSS pixels per point and Chromium 4/3, so this height fits a page in both. */
+const PAGE_HEIGHT_PX = Math.floor((PAPER.height - 2 * PAPER.margin) * 1.24);
+
 export const SUMMARY_STYLES = html`<style>
+  .summary-page {
+    display: flex;
+    flex-direction: column;
+    min-height: ${PAGE_HEIGHT_PX}px;
+  }
   header {
     display: flex;
     align-items: center;
@@ -61,30 +70,38 @@ export const SUMMARY_STYLES = html`<style>
     width: 16%;
   }
 
-  .timeline {
-    display: block;
+  .note b {
+    color: ${text};
+  }
+  .plot {
+    position: relative;
+    flex: 1 0 24pt;
+    margin: 6pt 14pt 5pt 24pt;
+  }
+  .plot.date-axis {
+    flex: 0 0 11pt;
+    margin-block: 0;
+  }
+  .plot svg {
+    position: absolute;
     width: 100%;
-    font-size: 10px;
+    height: 100%;
+    overflow: visible;
+    font-size: 7.5pt;
     fill: ${secondary};
   }
-  .timeline .title {
-    font-size: 11px;
-    font-weight: 700;
-    fill: ${text};
-  }
-  .timeline .grid-line {
+  .grid-line {
     stroke: ${border};
   }
-  .timeline .gap {
+  .gap {
     fill: ${sunken};
+    stroke: ${sunken};
   }
-  .timeline .marks {
+  .marks {
     fill: ${accent};
   }
-  .timeline .marks path {
-    fill: none;
+  .marks line {
     stroke: ${accent};
     stroke-width: 1.5;
-    stroke-linejoin: round;
   }
 </style>`;

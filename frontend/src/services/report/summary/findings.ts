@@ -3,7 +3,7 @@ import { isFinding } from '@/rules/health/sameFinding';
 import { selectByVerdict } from '@/rules/triggers/grouping';
 import type { CareReport } from '@/types/report';
 import type { FoodSummary, StoolSummary, SymptomSummary } from '@/types/trends';
-import { getMeasureName } from '@/utils/describeHealth';
+import { describeCondition } from '@/utils/describeHealthLink';
 import { formatAverage, formatShare } from '@/utils/describePeriod';
 import { describeConfidence } from '@/utils/describeTrigger';
 import { capitalise, countOf, formatNumber, inSentence, listOf } from '@/utils/format';
@@ -13,6 +13,7 @@ import { renderBlock } from '../elements';
 import { type Html, html } from '../html';
 import { groupAlertsByKind } from '../sections/alerts';
 import { listGlutenFoods, NO_GLUTEN_TEXT } from '../sections/gluten';
+import { groupSupplements } from '../sections/lifestyle';
 import { formatTruncatedList } from '../text';
 
 const MAX_ITEMS = 3;
@@ -48,6 +49,11 @@ function describeGluten(report: CareReport): string {
   return formatTruncatedList(foods.map(inSentence), MAX_ITEMS) || NO_GLUTEN_TEXT;
 }
 
+function describeSupplements(report: CareReport): string {
+  const names = groupSupplements(report).map(([supplement]) => supplement.name);
+  return formatTruncatedList(names, MAX_ITEMS);
+}
+
 function describeAlerts({ alerts }: CareReport): string {
   return listOf(groupAlertsByKind(alerts).map(({ name }) => inSentence(name))) || 'None';
 }
@@ -62,19 +68,19 @@ function describeTriggers({ triggers }: CareReport): string {
 }
 
 function describeHealthLinks({ healthLinks }: CareReport): string {
-  const phrases = healthLinks
-    .filter(isFinding)
-    .map((link) => `${inSentence(getMeasureName(link))} (${link.verdict} link with symptoms)`);
-  return formatTruncatedList(phrases, MAX_ITEMS);
+  const strongestLink = healthLinks.find(isFinding);
+  if (!strongestLink) return '';
+  return `Symptoms were worse ${describeCondition(strongestLink)} (${strongestLink.verdict} link)`;
 }
 
 export function renderFindings(report: CareReport): Html {
   const findings = [
     { label: 'Symptoms', text: describeSymptoms(report.summary.symptoms) },
     { label: 'Stools', text: describeStools(report.summary.stools) },
+    { label: 'Alerts', text: describeAlerts(report) },
     { label: 'Food', text: describeFood(report.summary.food) },
     { label: 'Gluten', text: describeGluten(report) },
-    { label: 'Alerts', text: describeAlerts(report) },
+    { label: 'Supplements', text: describeSupplements(report) },
     { label: 'Likely triggers', text: describeTriggers(report) },
     { label: 'Health data', text: describeHealthLinks(report) },
   ];

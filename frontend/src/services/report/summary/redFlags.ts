@@ -4,7 +4,7 @@ import type { CareReport } from '@/types/report';
 import type { DayKey } from '@/types/time';
 import { formatDay } from '@/utils/format';
 
-import { renderNote } from '../elements';
+import { renderBold, renderNote } from '../elements';
 import { type Html, html } from '../html';
 import { formatTruncatedList, getDateStyle } from '../text';
 
@@ -16,7 +16,7 @@ interface RedFlagGroup {
 }
 
 /** The Pattern alerts section lists every date. */
-const MAX_DATES = 4;
+const MAX_DATES = 5;
 
 function findRedFlagGroup(report: CareReport, flag: RedFlag, name: string): RedFlagGroup {
   const days = report.days.filter((day) => day.entries.some((entry) => redFlagOf(entry) === flag));
@@ -39,16 +39,15 @@ function findRedFlagGroups(report: CareReport): RedFlagGroup[] {
   return groups.filter((group) => group.dayKeys.length > 0);
 }
 
-function renderGroup(report: CareReport, { name, advice, dayKeys }: RedFlagGroup): Html {
+function renderGroup(report: CareReport, { name, dayKeys }: RedFlagGroup): Html {
   const datesNewestFirst = dayKeys.map((day) => formatDay(day, getDateStyle(report))).reverse();
-  return html`<p>
-    <b>${name}: ${formatTruncatedList(datesNewestFirst, MAX_DATES)}.</b> ${advice}
-  </p>`;
+  return html`<p><b>${name}:</b> ${formatTruncatedList(datesNewestFirst, MAX_DATES)}.</p>`;
 }
 
 export function renderRedFlags(report: CareReport): Html {
   const groups = findRedFlagGroups(report);
-  if (groups.length === 0) {
+  const [mostUrgent] = groups;
+  if (!mostUrgent) {
     return html`<p class="notice">
       <b>No red flags logged:</b> no blood in stool, no symptom of 10 out of 10 and no loose stool
       in the night.
@@ -56,6 +55,7 @@ export function renderRedFlags(report: CareReport): Html {
   }
   return html`<div class="notice red-flags">
     <h3>Red flags</h3>
-    ${groups.map((group) => renderGroup(report, group))} ${renderNote(EMERGENCY_SIGNS)}
+    ${groups.map((group) => renderGroup(report, group))}
+    ${renderNote([renderBold(mostUrgent.advice), ' ', EMERGENCY_SIGNS])}
   </div>`;
 }

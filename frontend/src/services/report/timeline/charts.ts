@@ -6,14 +6,8 @@ import { BRISTOL_TYPES } from '@/types/entries';
 import { axisTop } from '@/utils/axis';
 
 import type { Content } from '../html';
-import {
-  type Bubble,
-  renderBubbles,
-  renderColumns,
-  renderLine,
-  type Scale,
-  type Series,
-} from './marks';
+import { type Bubble, renderBubbles, renderColumns, renderLine, type Series } from './marks';
+import type { Scale } from './scale';
 
 export interface TimelineChart {
   title: string;

@@ -1,14 +1,5 @@
-import { toOneDecimal } from '@/rules/amounts';
-
 import { type Content, type Html, html } from '../html';
-
-/** Maps chart data to SVG coordinates. */
-export interface Scale {
-  /** Returns the centre of the band at `index`. */
-  getX(index: number): number;
-  getY(value: number): number;
-  bandWidth: number;
-}
+import type { Scale } from './scale';
 
 /** One value for each band. Null is a gap. */
 export type Series = (number | null)[];
@@ -19,38 +10,42 @@ export interface Bubble {
   count: number;
 }
 
-const MAX_COLUMN_WIDTH = 18;
-const COLUMN_WIDTH_RATIO = 0.7;
+/** The approximate width of a plot on A4, which limits the size of marks in narrow bands. */
+const PLOT_WIDTH_PX = 600;
+const MAX_COLUMN_WIDTH_PX = 18;
+const MAX_COLUMN_WIDTH_BANDS = 0.7;
+const MAX_POINT_RADIUS_PX = 3;
+const MAX_BUBBLE_RADIUS_PX = 4;
+const MIN_BUBBLE_RADIUS_PX = 1;
 /** Distinguishes a value of 0 from a gap. */
-const MIN_COLUMN_HEIGHT = 1.5;
-const MAX_POINT_RADIUS = 3;
-const MAX_BUBBLE_RADIUS = 4;
-const MIN_BUBBLE_RADIUS = 1;
+const ZERO_COLUMN_HEIGHT_PX = 1.5;
 
-function renderCircle(scale: Scale, index: number, value: number, radius: number): Html {
+function renderCircle(scale: Scale, index: number, value: number, radiusPx: number): Html {
   const [x, y] = [scale.getX(index), scale.getY(value)];
-  return html`<circle cx="${x}" cy="${y}" r="${toOneDecimal(radius)}" />`;
+  return html`<circle cx="${x}" cy="${y}" r="${radiusPx.toFixed(1)}" />`;
 }
 
 export function renderLine(series: Series, scale: Scale): Content {
-  const radius = Math.min(MAX_POINT_RADIUS, scale.bandWidth / 4);
-  const commands: string[] = [];
-  const points: Html[] = [];
-  for (const [index, value] of series.entries()) {
-    if (value === null) continue;
-    const isSegmentStart = index === 0 || series[index - 1] === null;
-    commands.push(`${isSegmentStart ? 'M' : 'L'}${scale.getX(index)} ${scale.getY(value)}`);
-    points.push(renderCircle(scale, index, value, radius));
-  }
-  return [html`<path d="${commands}" />`, points];
-}
-
-export function renderColumns(series: Series, { getX, getY, bandWidth }: Scale): Content {
-  const width = Math.min(MAX_COLUMN_WIDTH, bandWidth * COLUMN_WIDTH_RATIO);
+  const radiusPx = Math.min(MAX_POINT_RADIUS_PX, PLOT_WIDTH_PX / scale.bandCount / 4);
   return series.map((value, index) => {
     if (value === null) return null;
-    const height = Math.max(MIN_COLUMN_HEIGHT, getY(0) - getY(value));
-    const [x, y] = [getX(index) - width / 2, getY(0) - height];
+    const point = renderCircle(scale, index, value, radiusPx);
+    const previousValue = series[index - 1] ?? null;
+    if (previousValue === null) return point;
+    const [x1, y1] = [scale.getX(index - 1), scale.getY(previousValue)];
+    const [x2, y2] = [scale.getX(index), scale.getY(value)];
+    return [html`<line x1="${x1}" y1="${y1}" x2="${x2}" y2="${y2}" />`, point];
+  });
+}
+
+export function renderColumns(series: Series, scale: Scale): Content {
+  const bandWidthPx = PLOT_WIDTH_PX / scale.bandCount;
+  const widthBands = Math.min(MAX_COLUMN_WIDTH_BANDS, MAX_COLUMN_WIDTH_PX / bandWidthPx);
+  const width = scale.getWidth(widthBands);
+  return series.map((value, index) => {
+    if (value === null) return null;
+    const [x, y] = [scale.getX(index - widthBands / 2), scale.getY(value)];
+    const height = value === 0 ? ZERO_COLUMN_HEIGHT_PX : scale.getHeight(value);
     return html`<rect x="${x}" y="${y}" width="${width}" height="${height}" />`;
   });
 }
@@ -58,9 +53,9 @@ export function renderColumns(series: Series, { getX, getY, bandWidth }: Scale):
 /** The area of each bubble is proportional to its `count`. */
 export function renderBubbles(bubbles: Bubble[], scale: Scale): Content {
   const maxCount = Math.max(2, ...bubbles.map((bubble) => bubble.count));
-  const maxRadius = Math.min(MAX_BUBBLE_RADIUS, scale.bandWidth / 2);
+  const maxRadiusPx = Math.min(MAX_BUBBLE_RADIUS_PX, PLOT_WIDTH_PX / scale.bandCount / 2);
   return bubbles.map(({ index, value, count }) => {
-    const radius = Math.max(MIN_BUBBLE_RADIUS, maxRadius * Math.sqrt(count / maxCount));
-    return renderCircle(scale, index, value, radius);
+    const radiusPx = Math.max(MIN_BUBBLE_RADIUS_PX, maxRadiusPx * Math.sqrt(count / maxCount));
+    return renderCircle(scale, index, value, radiusPx);
   });
 }
