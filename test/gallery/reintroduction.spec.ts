@@ -1,5 +1,6 @@
 import { test } from '../support/browserTest';
 import { shoot } from '../support/shoot';
+import { createGarlicDiary } from '../support/triggerDiaries';
 
 const switches = { premium: 'premium' };
 
@@ -63,4 +64,15 @@ test('a barred food and an abandoned challenge', async ({ phone }) => {
   await shoot(phone, 'challenge-abandon');
   await phone.tap('Abandon');
   await shoot(phone, 'challenge-abandoned');
+});
+
+test('a suspect with a long name that is in no food table', async ({ phone }) => {
+  const label = 'Grandma’s slow-fermented Worcestershire and tamarind chutney';
+  const entries = createGarlicDiary([{ label, grams: 30, fodmapGroups: [], level: 'unknown' }]);
+  await phone.open({ switches, entries, settings: { conditions: ['coeliac'] } });
+  await phone.tap('More', 'Reintroduction', 'Grandma');
+  await shoot(phone, 'challenge-long-name-plan');
+  await phone.tap('Start and log');
+  await phone.sees('Day 1 check-in');
+  await shoot(phone, 'challenge-long-name');
 });
