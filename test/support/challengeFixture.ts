@@ -1,5 +1,5 @@
 import { portionsFor } from '@/rules/reintroduction/portions';
-import { challengeChanges } from '@/services/reintroduction/changes';
+import { createChallengeService } from '@/services/reintroduction/challengeService';
 import { readChallenges } from '@/services/reintroduction/readChallenges';
 import { openCore } from '@/store/core';
 import { findFoodByName } from '@tumwell/common/foods/table';
@@ -17,24 +17,24 @@ export async function createChallengeFixture() {
   clock.set(PORTION_TIMES[0]!);
   const core = await openCore(ports);
   const changeSettings = core.settings.getState().change;
-  const changes = challengeChanges(core);
+  const service = createChallengeService(core);
 
   const readAll = () => readChallenges(core);
   const readLatest = async () => (await readAll()).at(-1)!;
 
   function startChallenge(foodName = 'milk', firstPortion: 'now' | 'later' = 'now') {
     const food = findFoodByName(foodName)!;
-    return changes.start(food, portionsFor(food, []), firstPortion);
+    return service.startChallenge(food, portionsFor(food, []), firstPortion);
   }
 
   async function logPortion(dayNumber: number) {
     const { label } = await readLatest();
-    await changes.eat(findFoodByName(label)!, dayNumber);
+    await service.logPortion(findFoodByName(label)!, dayNumber);
   }
 
   async function logNoSymptoms(dayNumber: number) {
     const challenge = await readLatest();
-    await changes.checkInClear(challenge, dayNumber, challenge.days[dayNumber - 1]!.eaten!.day);
+    await service.logNoSymptoms(challenge, dayNumber, challenge.days[dayNumber - 1]!.eaten!.day);
   }
 
   /** Saves a symptom at the clock's current time, and returns it. */
@@ -58,6 +58,7 @@ export async function createChallengeFixture() {
   return {
     clock,
     diary: core.diary,
+    service,
     changeSettings,
     readAll,
     readLatest,
@@ -66,6 +67,6 @@ export async function createChallengeFixture() {
     logNoSymptoms,
     logSymptom,
     completeDays,
-    abandonChallenge: async () => changes.abandon(await readLatest()),
+    abandonChallenge: async () => service.abandonChallenge(await readLatest()),
   };
 }

@@ -41,3 +41,9 @@ export function portionsFor(food: Food, recentMeals: Meal[]): PerChallengeDay<nu
   const full = fullPortion(food, recentMeals);
   return [weighable(full / 4), weighable(full / 2), weighable(full)];
 }
+
+/** An own food has no household measure, so the last of `portionsGrams` becomes its serving. */
+export function adjustOwnServing(food: Food, portionsGrams: PerChallengeDay<number>): Food {
+  if (!food.ownLevel) return food;
+  return { ...food, serving: { ...food.serving, grams: portionsGrams[2] } };
+}

@@ -12,7 +12,7 @@ import { RESULT_LABELS } from '@/utils/describeChallenge';
 
 import { describeGroups } from './challengeText';
 import { RESULT_EMBLEMS } from './emblems';
-import { type Ingredient, useChallengeFood } from './useChallengeFood';
+import { type Ingredient, useIngredientFood } from './useChallengeFood';
 
 export interface IngredientListProps {
   challenges: Challenge[];
@@ -31,7 +31,7 @@ export function IngredientRow({
   subtitle,
   onSelect,
 }: IngredientRowProps): ReactElement {
-  const food = useChallengeFood({ ingredientId, label });
+  const food = useIngredientFood({ ingredientId, label });
   const getCautions = useItemCautions();
   const cautions = getCautions({ ingredientId });
   const result = latestResultOf(ingredientId, challenges);

@@ -5,13 +5,13 @@ import { Notice } from '@/components/base/Notice';
 import { Sheet } from '@/components/base/Sheet';
 import { useLatest } from '@/hooks/useDiary';
 import { useSettings } from '@/hooks/useSettings';
-import { isBarred, portionsFor } from '@/rules/reintroduction/portions';
+import { adjustOwnServing, isBarred, portionsFor } from '@/rules/reintroduction/portions';
 
 import { NO_GLUTEN_CHALLENGE } from './challengeText';
 import { Instructions } from './Instructions';
 import { buildPortionColumn, PortionsHero } from './PortionsHero';
 import { useChallengeActions } from './useChallengeActions';
-import { type Ingredient, useChallengeFood } from './useChallengeFood';
+import { type Ingredient, useIngredientFood } from './useChallengeFood';
 
 interface PlanSheetProps {
   ingredient: Ingredient;
@@ -25,9 +25,10 @@ function GlutenWarning({ title }: { title: string }): ReactElement {
 export function PlanSheet({ ingredient, onClose }: PlanSheetProps): ReactElement {
   const { conditions } = useSettings();
   const { startChallenge } = useChallengeActions();
-  const food = useChallengeFood(ingredient);
+  const baseFood = useIngredientFood(ingredient);
   const recentMeals = useLatest('meal');
-  const portionsGrams = portionsFor(food, recentMeals);
+  const portionsGrams = portionsFor(baseFood, recentMeals);
+  const food = adjustOwnServing(baseFood, portionsGrams);
 
   if (isBarred(food, conditions)) {
     return (

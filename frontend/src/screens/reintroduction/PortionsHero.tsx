@@ -80,7 +80,7 @@ export function PortionsHero({ title, subtitle, columns }: PortionsHeroProps): R
 }
 
 const styles = StyleSheet.create({
-  columns: { flexDirection: 'row', gap: space.xs, marginHorizontal: -space.sm },
+  columns: { flexDirection: 'row', gap: space.sm },
   column: { flex: 1, alignItems: 'center' },
   day: { marginBottom: 6 },
   amount: { marginTop: space.sm },

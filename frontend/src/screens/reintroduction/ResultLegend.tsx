@@ -8,7 +8,7 @@ import { RESULT_LABELS } from '@/utils/describeChallenge';
 import { RESULT_EMBLEMS } from './emblems';
 
 const RESULTS: { result: ChallengeResult; description: string }[] = [
-  { result: 'tolerated', description: 'The food can go back on your plate.' },
+  { result: 'tolerated', description: 'A full portion gave little or no trouble.' },
   { result: 'partial', description: 'A smaller portion may suit you.' },
   { result: 'not_tolerated', description: 'A strong symptom followed it.' },
 ];

@@ -1,6 +1,6 @@
 import { useRuntime } from '@/hooks/useRuntime';
 import { useWriteFeedback } from '@/hooks/useWriteFeedback';
-import { challengeChanges } from '@/services/reintroduction/changes';
+import { createChallengeService } from '@/services/reintroduction/challengeService';
 import type { Challenge, PerChallengeDay } from '@/types/program';
 import type { DayKey, Moment } from '@/types/time';
 import type { Food } from '@tumwell/common/foods/types';
@@ -19,12 +19,12 @@ interface ChallengeActions {
 
 /** Each action reports its own success or failure to the user. */
 export function useChallengeActions(): ChallengeActions {
-  const changes = challengeChanges(useRuntime());
+  const service = createChallengeService(useRuntime());
   const reportWrite = useWriteFeedback();
   return {
-    startChallenge: (...args) => reportWrite(changes.start(...args)),
-    logPortion: (...args) => reportWrite(changes.eat(...args)),
-    logNoSymptoms: (...args) => reportWrite(changes.checkInClear(...args)),
-    abandonChallenge: (...args) => reportWrite(changes.abandon(...args)),
+    startChallenge: (...args) => reportWrite(service.startChallenge(...args)),
+    logPortion: (...args) => reportWrite(service.logPortion(...args)),
+    logNoSymptoms: (...args) => reportWrite(service.logNoSymptoms(...args)),
+    abandonChallenge: (...args) => reportWrite(service.abandonChallenge(...args)),
   };
 }

@@ -3,7 +3,7 @@ import { ownFood } from '@/rules/ownFoods';
 import { findFoodByName, FOODS } from '@tumwell/common/foods/table';
 import { meal } from '@tumwell/test/support/entries';
 
-import { portionsFor } from '../portions';
+import { adjustOwnServing, portionsFor } from '../portions';
 
 test('the portions are a quarter, a half and all of highMinGrams', () => {
   const food = { ...findFoodByName('milk'), highMinGrams: 240 };
@@ -43,4 +43,13 @@ test('every food in the table with a serving of 0.4 g or more has increasing por
     return first >= second || second >= third;
   });
   expect(invalidFoods.map((food) => food.name)).toEqual([]);
+});
+
+test('the serving of an own food is adjusted to its full portion', () => {
+  expect(adjustOwnServing(ownFood('Ketjap'), [5, 10, 20]).serving.grams).toBe(20);
+});
+
+test('the serving of a table food is not adjusted', () => {
+  const milk = findFoodByName('milk');
+  expect(adjustOwnServing(milk, [50, 100, 200])).toBe(milk);
 });

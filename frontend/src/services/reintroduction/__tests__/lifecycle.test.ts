@@ -1,3 +1,5 @@
+import { LIMITS } from '@/rules/fields';
+import { ownFood } from '@/rules/ownFoods';
 import { createChallengeFixture } from '@tumwell/test/support/challengeFixture';
 import { meal } from '@tumwell/test/support/entries';
 
@@ -11,6 +13,13 @@ describe('a portion', () => {
     await fixture.startChallenge('milk');
     const { entries } = await fixture.diary.readDay('2027-01-07');
     expect(entries).toMatchObject([{ kind: 'meal', items: [{ ingredientId: 'milk', grams: 50 }] }]);
+  });
+
+  test('of a food with the longest allowed name has a meal name within the limit', async () => {
+    const food = ownFood('a'.repeat(LIMITS.nameLength));
+    await fixture.service.startChallenge(food, [25, 50, 100], 'now');
+    const { entries } = await fixture.diary.readDay('2027-01-07');
+    expect(entries[0].name).toHaveLength(LIMITS.nameLength);
   });
 
   test('is saved once when it is logged twice concurrently', async () => {

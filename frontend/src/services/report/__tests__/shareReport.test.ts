@@ -1,5 +1,5 @@
 import { CARE_ADVICE, EMERGENCY_SIGNS } from '@/config/careAdvice';
-import { challengeChanges } from '@/services/reintroduction/changes';
+import { createChallengeService } from '@/services/reintroduction/challengeService';
 import { openRuntime } from '@/store/runtime';
 import { findFoodByName } from '@tumwell/common/foods/table';
 import { item, meal, stool, supplement, symptom, water } from '@tumwell/test/support/entries';
@@ -25,7 +25,7 @@ async function createReport(runtime, range = DEFAULT_RANGE, onProgress = jest.fn
 }
 
 async function failGarlicChallenge(runtime) {
-  await challengeChanges(runtime).start(findFoodByName('garlic'), [1, 2, 4], 'now');
+  await createChallengeService(runtime).startChallenge(findFoodByName('garlic'), [1, 2, 4], 'now');
   runtime.ports.clock.set('2027-01-07T19:00:00Z');
   await runtime.diary.save(symptom('2027-01-07T18:00', 7, 'pain'));
 }
