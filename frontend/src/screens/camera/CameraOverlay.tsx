@@ -53,18 +53,21 @@ export function CameraOverlay({
           onPress={onToggleTorch}
         />
       </Row>
-      <FramingGuide maxHeight={guideHeight} />
-      <View style={styles.pill}>
-        <Text variant="control" color="onFill" centered>
-          {hint}
-        </Text>
-      </View>
+      <Column grow gap="lg" style={styles.guideArea}>
+        <FramingGuide maxHeight={guideHeight} />
+        <View style={styles.pill}>
+          <Text variant="control" color="onFill" centered>
+            {hint}
+          </Text>
+        </View>
+      </Column>
       {children}
     </Column>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
+  guideArea: { justifyContent: 'center', paddingHorizontal: space.lg },
   pill: {
     alignSelf: 'center',
     flexShrink: 1,

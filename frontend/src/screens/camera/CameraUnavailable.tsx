@@ -12,7 +12,7 @@ const MESSAGES = {
   notConfigured: BLOCKED_MESSAGES.notConfigured,
   denied: {
     title: 'Enable camera in Settings',
-    message: 'Tumwell is not allowed to use the camera. You can carry on without it, too.',
+    message: 'Camera access is off for Tumwell. Turn it on, or carry on without it.',
   },
   mountError: {
     title: 'The camera could not start',

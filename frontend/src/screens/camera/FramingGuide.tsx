@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { radius, space, themedStyles } from '@/theme';
+import { radius, themedStyles } from '@/theme';
 
 interface FramingGuideProps {
   maxHeight: number;
@@ -18,7 +18,6 @@ const CORNER_POSITIONS = [
 export function FramingGuide({ maxHeight }: FramingGuideProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={styles.container}>
       <View style={{ flex: 1, maxHeight }}>
         {CORNER_POSITIONS.map((position, index) => (
           <View
@@ -26,13 +25,11 @@ export function FramingGuide({ maxHeight }: FramingGuideProps): ReactElement {
             style={[styles.corner, position, { transform: [{ rotate: `${index * 90}deg` }] }]}
           />
         ))}
-      </View>
     </View>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  container: { flex: 1, justifyContent: 'center', paddingHorizontal: space.lg },
   corner: {
     position: 'absolute',
     width: 40,

@@ -12,7 +12,7 @@ import { SUGGESTED_PROMPTS } from './prompts';
 export function ChatScreen(): ReactElement {
   if (usePremium()) return <Conversation />;
   return (
-    <Page title="Chat">
+    <Page title="AI chat">
       <Section title="Things you could ask">
         {SUGGESTED_PROMPTS.map(({ text }) => (
           <MessageBubble key={text} role="user" text={text} />

@@ -27,7 +27,7 @@ export function Conversation(): ReactElement {
 
   return (
     <Page
-      title="Chat"
+      title="AI chat"
       scrolls={false}
       action={
         <IconButton

@@ -62,8 +62,8 @@ export function AnalysisReview({ job, analysis, photo }: AnalysisReviewProps): R
       {photo}
       <FigureTiles
         figures={[
-          { value: formatNumber(items.length), label: items.length === 1 ? 'Food' : 'Foods' },
-          { value: formatNumber(highItems(items).length), label: 'High in FODMAPs' },
+          { value: formatNumber(items.length), label: items.length === 1 ? 'Food found' : 'Foods found' },
+          { value: formatNumber(highItems(items).length), label: 'High FODMAP' },
           {
             value: `${formatNumber(analysis.inflammatoryScore)} of 10`,
             label: 'Inflammatory estimate',

@@ -29,6 +29,7 @@ export function PhotoReviewScreen({
 
   function retakePhoto(): void {
     stack.replace('TakePhoto');
+    if (job) removeJob(job.id);
   }
 
   const photo = (

@@ -14,7 +14,7 @@ export function GlutenNotice({ ingredients }: Pick<Product, 'ingredients'>): Rea
     <Notice
       tone="red"
       icon="warning-outline"
-      title="Gluten"
+      title="Contains gluten"
       message={`From ${inSentence(summariseItems(sources))}. Check the pack before you eat it.`}
     />
   ) : (

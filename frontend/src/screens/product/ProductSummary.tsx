@@ -1,12 +1,8 @@
 import type { ComponentProps, ReactElement } from 'react';
 
-import { Card } from '@/components/base/Card';
+import { HeroCard } from '@/components/base/HeroCard';
 import { Notice } from '@/components/base/Notice';
-import { Text } from '@/components/base/Text';
-import { IconTile } from '@/components/icons/IconTile';
-import { Column, Row } from '@/components/layout/Flex';
 import { GROUP_LABELS } from '@/config/labels';
-import { JOB_LABELS } from '@/screens/jobs/jobLabels';
 import { countOf, inSentence, listOf } from '@/utils/format';
 import type { Product } from '@tumwell/common/wire';
 
@@ -44,19 +40,9 @@ function getNoticeProps({ known, groups, ingredients }: Product): ComponentProps
 
 export function ProductSummary({ product }: ProductSummaryProps): ReactElement {
   return (
-    <Card>
-      <Row gap="md">
-        <IconTile {...JOB_LABELS.barcode.emblem} size={52} />
-        <Column gap="xxs" grow>
-          <Text role="heading" variant="section">
-            {product.name}
-          </Text>
-          <Text variant="caption" color="secondary">
-            {product.brand ?? `Barcode ${product.code}`}
-          </Text>
-        </Column>
-      </Row>
+    <>
+      <HeroCard icon="barcode-outline" title={product.name} subtitle={product.brand ?? `Barcode ${product.code}`} />
       <Notice {...getNoticeProps(product)} />
-    </Card>
+    </>
   );
 }

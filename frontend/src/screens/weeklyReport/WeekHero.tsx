@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { Card } from '@/components/base/Card';
+import { HeroCard } from '@/components/base/HeroCard';
 import { Text } from '@/components/base/Text';
 import { Column, Row } from '@/components/layout/Flex';
 import { scoreDays } from '@/rules/score';
@@ -25,10 +25,7 @@ export function WeekHero({ week, days, averageScore }: WeekHeroProps): ReactElem
     .map(({ day, score }) => `${formatDay(day, 'long')}, ${score}`)
     .join('; ');
   return (
-    <Card variant="hero">
-      <Text role="heading" variant="strong" color="onFill">
-        {formatWeekTitle(week)}
-      </Text>
+    <HeroCard title={formatWeekTitle(week)} titleVariant="strong">
       <Row style={styles.average}>
         <Text variant="display" color="onFill">
           {averageScore === null ? '—' : Math.round(averageScore)}
@@ -47,12 +44,12 @@ export function WeekHero({ week, days, averageScore }: WeekHeroProps): ReactElem
               <View style={[styles.bar, { height: `${score}%` }]} />
             </View>
             <Text variant="tiny" color="onFill" numberOfLines={1} adjustsFontSizeToFit>
-              {formatDay(day, 'name').slice(0, 3)}
+              {formatDay(day, 'shortName')}
             </Text>
           </Column>
         ))}
       </Row>
-    </Card>
+    </HeroCard>
   );
 }
 
