@@ -52,6 +52,8 @@ export const SAMPLE_PRODUCTS = {
     brand: 'Sample Kitchen',
     label: {},
   },
+  // The exception to the prefix 2: a UPC-A code, which scanners report with 12 or 13 digits.
+  upcProduct: { code: '0042563008123', name: 'Tomato purée', label: labelOf({ Tomatoes: 100 }) },
 } satisfies Record<string, CatalogueProduct & { code: string }>;
 
 export const sampleCatalogue: Catalogue = {
