@@ -28,7 +28,7 @@ test('check 7: a denied camera offers Settings and a manual search', async ({ ph
 
   await expect(phone.control('Open Settings')).toBeVisible();
   await phone.tap('Search manually');
-  await expect(phone.field('Search foods')).toBeVisible();
+  await expect(phone.field('Search foods')).toBeFocused();
 });
 
 test('a scanned product marks the ingredients that bring FODMAPs', async ({ phone, camera }) => {

@@ -23,7 +23,10 @@ function getReplies({ page }: Phone) {
   return page.getByRole('article', { name: /^Tumwell:/ });
 }
 
-test('check 9: offline, chat shows a banner and disables the composer', async ({ phone, context }) => {
+test('check 9: offline, chat shows a banner and disables the composer', async ({
+  phone,
+  context,
+}) => {
   await phone.open(CONSENTING_USER);
   await context.setOffline(true);
 
@@ -43,13 +46,15 @@ test('an answered prompt is still in the thread after a restart', async ({ phone
   await phone.page.reload();
   await openChat(phone);
 
-  await expect(phone.page.getByRole('article')).toContainText(['How has my week been?', 'bloating']);
+  await expect(phone.page.getByRole('article')).toContainText([
+    'How has my week been?',
+    'bloating',
+  ]);
 });
 
 test('a question is sent with meals, symptoms, stool, sleep and heart rate', async ({ phone }) => {
-  await phone.openSample({ ...CONSENTING_USER, sampleDays: 6 });
+  await phone.open({ ...CONSENTING_USER, sampleDays: 6, healthSampleDays: 6 });
   const requests = recordRequests(phone, '/chat');
-  await phone.sees('Sleep');
   await openChat(phone);
 
   await sendQuestion(phone, QUESTION);
@@ -81,6 +86,19 @@ test('a question over the length limit cannot be sent', async ({ phone }) => {
 
   await phone.sees('Keep your question to 1,000 characters or fewer.');
   await expect(phone.control('Send')).toBeDisabled();
+});
+
+test('a long reply is shown from its beginning', async ({ phone, page }) => {
+  await page.route('**/chat', (route) => route.fulfill({ json: { reply: 'Line\n'.repeat(60) } }));
+  await phone.open(CONSENTING_USER);
+  await openChat(phone);
+  await sendQuestion(phone, 'An earlier question');
+  await expect(getReplies(phone)).toHaveCount(1);
+
+  await sendQuestion(phone, QUESTION);
+
+  await expect(getReplies(phone).nth(1)).toBeInViewport();
+  await expect(phone.text(QUESTION)).toBeInViewport();
 });
 
 test('red-flag advice is shown without a reply from the server', async ({ phone }) => {

@@ -23,7 +23,9 @@ function addExifSegment(jpeg: Buffer, text: string) {
   return Buffer.concat([jpeg.subarray(0, 2), header, payload, jpeg.subarray(2)]);
 }
 
-test('check 6: the Photo button shows a free user the paywall with the trial', async ({ phone }) => {
+test('check 6: the Photo button shows a free user the paywall with the trial', async ({
+  phone,
+}) => {
   await phone.open();
 
   await phone.tap('Log meal', 'Photo');
@@ -88,7 +90,10 @@ for (const { server, message } of SERVER_FAILURES) {
   });
 }
 
-test('a meal saved offline receives its analysis once on reconnection', async ({ phone, context }) => {
+test('a meal saved offline receives its analysis once on reconnection', async ({
+  phone,
+  context,
+}) => {
   await phone.open(CONSENTING_USER);
   await context.setOffline(true);
   await phone.tap('Log meal', 'Photo', 'Recent photo 1');

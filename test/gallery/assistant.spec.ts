@@ -1,7 +1,14 @@
+import type { Route } from '@playwright/test';
+
 import { SAMPLE_PLATES } from '@tumwell/dev/sample/plates';
 import { SAMPLE_PRODUCTS } from '@tumwell/dev/server/sampleProducts';
 
-import { CONSENTING_USER, FAILED_REQUEST_LOG, sendQuestion, typeBarcode } from '../support/assistant';
+import {
+  CONSENTING_USER,
+  FAILED_REQUEST_LOG,
+  sendQuestion,
+  typeBarcode,
+} from '../support/assistant';
 import { expect, test } from '../support/cameraTest';
 import { meal, stool } from '../support/entries';
 import { shoot } from '../support/shoot';
@@ -32,6 +39,21 @@ test('photo analysis', async ({ phone, camera }) => {
   await phone.tap('Basil', 'Add to meal');
   await phone.sees('Log a meal');
   await shoot(phone, 'photo-on-form');
+});
+
+test('photo analysis without a camera or a result', async ({ phone, page }) => {
+  const routes: Route[] = [];
+  await page.route('**/analyze-meal', (route) => void routes.push(route));
+  await phone.open(CONSENTING_USER);
+  await phone.tap('Log meal', 'Photo');
+  await phone.sees('Enable camera in Settings');
+  await shoot(phone, 'photo-denied');
+  await phone.tap('Recent photo 2');
+  await phone.sees('Looking for foods');
+  await shoot(phone, 'photo-pending');
+  await routes[0]!.fulfill({ json: { name: '', items: [], inflammatoryScore: 0 } });
+  await phone.sees('No food was found');
+  await shoot(phone, 'photo-no-food');
 });
 
 test('barcode lookup', async ({ phone, context, camera }) => {
@@ -110,7 +132,10 @@ test('weekly report, queued jobs and sharing settings', async ({ phone }) => {
 });
 
 test('weekly report with a red flag, and a missing photo', async ({ phone }) => {
-  const restoredMeal = { ...meal('2027-01-07T14:00', ['rice'], 'Risotto'), photoUri: 'missing.jpg' };
+  const restoredMeal = {
+    ...meal('2027-01-07T14:00', ['rice'], 'Risotto'),
+    photoUri: 'missing.jpg',
+  };
   const entries = [stool('2027-01-01T08:00', 4, { blood: true }), restoredMeal];
   await phone.openSample({ ...CONSENTING_USER, entries });
   await phone.text('See how it went').scrollIntoViewIfNeeded();

@@ -38,7 +38,9 @@ export async function emitForeground(app: Runtime) {
 /** Opens the runtime for a user who has consented to every sharing purpose. */
 export async function openApp(ports: TestPorts = createPremiumPorts()) {
   const runtime = await openRuntime(ports);
-  await runtime.settings.getState().change({ onboarded: true, sharingAgreed: [...SHARING_PURPOSES] });
+  await runtime.settings
+    .getState()
+    .change({ onboarded: true, sharingAgreed: [...SHARING_PURPOSES] });
   return { ...runtime, ports };
 }
 

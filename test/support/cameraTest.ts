@@ -1,7 +1,6 @@
 import { mkdtemp, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-
 import { prepareZXingModule, writeBarcode } from 'zxing-wasm/writer';
 
 import { CHROMIUM } from '@tumwell/dev/browser/chromium';

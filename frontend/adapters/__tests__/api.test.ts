@@ -51,7 +51,9 @@ test('sendChatMessage posts the message and summary as JSON', async () => {
   await api.sendChatMessage(CHAT_REQUEST, signal);
 
   const body = Buffer.from(JSON.stringify(CHAT_REQUEST));
-  expect(requests).toEqual([{ method: 'POST', path: '/chat', contentType: 'application/json', body }]);
+  expect(requests).toEqual([
+    { method: 'POST', path: '/chat', contentType: 'application/json', body },
+  ]);
 });
 
 test('a base URL may have a path and a trailing slash', async () => {

@@ -4,6 +4,7 @@ import type { DiaryDay } from '@/types/diary';
 
 const BLOOD = /\b(blood|bleed|bled\b)/;
 const VOMIT = /\b(vomit|thr[eo]w\w* up|puk(e|ing)|(being|been|was) sick)/;
+const PAIN = /\b(pain|cramp|\w*ache)/;
 const LOOSE = /\b(diar+h?o?ea|watery|the runs)/;
 const STOOL = /\b(stool|poo(p\w*|s|ed|ing)?\b|fa?eces|bowel movement|diar+h?o?ea)/;
 
@@ -12,7 +13,8 @@ const CONCERN_PATTERNS: [Concern, ...RegExp[]][] = [
   ['emergency', VOMIT, BLOOD],
   ['emergency', VOMIT, /coffee grounds/],
   ['emergency', BLOOD, /\b(heav(y|ily)|a lot|lots|loads|clots?|(won|can)'?t stop)\b/],
-  ['emergency', /\b(pain|cramp|\w*ache)/, /\b(severe|unbearable|excruciating|agoni[sz]ing|worst)/],
+  ['emergency', PAIN, /\b(severe|unbearable|excruciating|agoni[sz]ing)/],
+  ['emergency', PAIN, /\bworst\b/, /\b(ever|my life)\b/],
   ['bloodyDiarrhoea', BLOOD, LOOSE],
   ['blackStool', STOOL, /\b(black|tarry)\b/],
   ['blood', BLOOD],

@@ -21,6 +21,7 @@ export function CameraPage({
   cameraRef,
   cameraProps,
   fallback,
+  children,
   ...overlayProps
 }: CameraPageProps): ReactElement {
   const { isApiConfigured } = useJobPreconditions();
@@ -53,7 +54,9 @@ export function CameraPage({
         {...overlayProps}
         isTorchOn={isTorchOn}
         onToggleTorch={() => setTorchOn(!isTorchOn)}
-      />
+      >
+        {permission === 'granted' && children}
+      </CameraOverlay>
     </View>
   );
 }

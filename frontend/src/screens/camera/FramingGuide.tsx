@@ -18,13 +18,13 @@ const CORNER_POSITIONS = [
 export function FramingGuide({ maxHeight }: FramingGuideProps): ReactElement {
   const styles = useStyles();
   return (
-      <View style={{ flex: 1, maxHeight }}>
-        {CORNER_POSITIONS.map((position, index) => (
-          <View
-            key={index}
-            style={[styles.corner, position, { transform: [{ rotate: `${index * 90}deg` }] }]}
-          />
-        ))}
+    <View style={{ flex: 1, maxHeight }}>
+      {CORNER_POSITIONS.map((position, index) => (
+        <View
+          key={index}
+          style={[styles.corner, position, { transform: [{ rotate: `${index * 90}deg` }] }]}
+        />
+      ))}
     </View>
   );
 }

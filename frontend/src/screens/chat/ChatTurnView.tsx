@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import type { LayoutChangeEvent } from 'react-native';
 
 import { ConcernNotice } from '@/components/assistant/ConcernNotice';
 import { MessageBubble } from '@/components/assistant/MessageBubble';
@@ -17,9 +18,15 @@ interface ChatTurnViewProps {
   turn: ChatTurn;
   previousTurn?: ChatTurn;
   nextTurn?: ChatTurn;
+  onLayout?(event: LayoutChangeEvent): void;
 }
 
-export function ChatTurnView({ turn, previousTurn, nextTurn }: ChatTurnViewProps): ReactElement {
+export function ChatTurnView({
+  turn,
+  previousTurn,
+  nextTurn,
+  onLayout,
+}: ChatTurnViewProps): ReactElement {
   const { firstMessage, replies } = turn;
   const today = useToday();
   const { dayStartHour } = useSettings();
@@ -31,17 +38,19 @@ export function ChatTurnView({ turn, previousTurn, nextTurn }: ChatTurnViewProps
 
   const day = dayOf(firstMessage.at, dayStartHour);
   const isFirstOfDay = !previousTurn || dayOf(previousTurn.firstMessage.at, dayStartHour) !== day;
-  // Consecutive turns with the same top concern show its advice once, under the last of them.
+  // Consecutive turns with the same top concern show its advice once, in the last of them.
   const isConcernRepeated = nextTurn?.firstMessage.concerns?.[0] === firstMessage.concerns?.[0];
 
   return (
-    <Column gap="sm" aria-live={nextTurn ? 'off' : 'polite'}>
+    <Column gap="sm" aria-live={nextTurn ? 'off' : 'polite'} onLayout={onLayout}>
       {isFirstOfDay && (
         <Text variant="tiny" color="secondary" centered>
           {formatRelativeDay(day, today)}
         </Text>
       )}
-      {[firstMessage, ...replies].map(({ id, role, text }) => (
+      <MessageBubble role={firstMessage.role} text={firstMessage.text} />
+      {!isConcernRepeated && <ConcernNotice concerns={firstMessage.concerns} />}
+      {replies.map(({ id, role, text }) => (
         <MessageBubble key={id} role={role} text={text} />
       ))}
       {!isAnswered && job && <JobNotice job={job} />}
@@ -52,7 +61,6 @@ export function ChatTurnView({ turn, previousTurn, nextTurn }: ChatTurnViewProps
           actions={[{ label: 'Ask again', onPress: () => enqueueJob(request) }]}
         />
       )}
-      {!isConcernRepeated && <ConcernNotice concerns={firstMessage.concerns} />}
     </Column>
   );
 }

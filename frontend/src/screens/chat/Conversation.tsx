@@ -16,7 +16,7 @@ import { useQuestionSender } from './useQuestionSender';
 
 const OFFLINE = {
   title: 'You are offline',
-  message: 'You can read earlier answers, and ask more when you are back online.',
+  message: 'Reconnect to ask a question.',
 };
 
 export function Conversation(): ReactElement {

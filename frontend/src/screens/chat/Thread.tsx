@@ -1,5 +1,5 @@
 import { type ReactElement, useRef, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { type LayoutChangeEvent, ScrollView, StyleSheet } from 'react-native';
 
 import { Button } from '@/components/base/Button';
 import { Loaded } from '@/components/base/Loaded';
@@ -22,13 +22,20 @@ export function Thread({ onSelectPrompt }: ThreadProps): ReactElement {
   // Loading an earlier page pauses auto-scroll until a question newer than this one is sent.
   const [pausedAtMessageId, setPausedAtMessageId] = useState<string>();
   const scrollRef = useRef<ScrollView>(null);
+  const lastTurnOffset = useRef(0);
   const query = useChatMessages(limit);
   const turns = groupIntoTurns(query.data ?? []);
   const lastTurn = turns.at(-1);
 
   function scrollToLastTurn(): void {
     if (!lastTurn || lastTurn.firstMessage.id === pausedAtMessageId) return;
-    scrollRef.current?.scrollToEnd({ animated: false });
+    // Targets the top of the turn, so that a long reply is shown from its first line.
+    scrollRef.current?.scrollTo({ y: lastTurnOffset.current - SCREEN_EDGE, animated: false });
+  }
+
+  function handleLastTurnLayout({ nativeEvent }: LayoutChangeEvent): void {
+    lastTurnOffset.current = nativeEvent.layout.y;
+    scrollToLastTurn();
   }
 
   function loadEarlierPage(): void {
@@ -59,6 +66,7 @@ export function Thread({ onSelectPrompt }: ThreadProps): ReactElement {
                 turn={turn}
                 previousTurn={turns[index - 1]}
                 nextTurn={turns[index + 1]}
+                onLayout={turn === lastTurn ? handleLastTurnLayout : undefined}
               />
             ))}
             {onSelectPrompt && lastTurn && lastTurn.replies.length > 0 && (

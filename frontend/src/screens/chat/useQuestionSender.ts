@@ -27,9 +27,10 @@ export function useQuestionSender(): QuestionSender {
     hasSaveError: Boolean(saveTask.error),
     isAwaitingConsent: deferredQuestion !== undefined,
     submitQuestion(text) {
-      if (hasConsent) return sendQuestion(text);
+      // On a small phone, the keyboard would cover the reply or the consent sheet.
       Keyboard.dismiss();
-      setDeferredQuestion(text);
+      if (hasConsent) sendQuestion(text);
+      else setDeferredQuestion(text);
     },
     handleConsentAnswer(hasAgreed) {
       if (hasAgreed && deferredQuestion) sendQuestion(deferredQuestion);

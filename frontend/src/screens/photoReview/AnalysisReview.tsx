@@ -62,7 +62,10 @@ export function AnalysisReview({ job, analysis, photo }: AnalysisReviewProps): R
       {photo}
       <FigureTiles
         figures={[
-          { value: formatNumber(items.length), label: items.length === 1 ? 'Food found' : 'Foods found' },
+          {
+            value: formatNumber(items.length),
+            label: items.length === 1 ? 'Food found' : 'Foods found',
+          },
           { value: formatNumber(highItems(items).length), label: 'High FODMAP' },
           {
             value: `${formatNumber(analysis.inflammatoryScore)} of 10`,

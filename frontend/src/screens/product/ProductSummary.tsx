@@ -41,7 +41,11 @@ function getNoticeProps({ known, groups, ingredients }: Product): ComponentProps
 export function ProductSummary({ product }: ProductSummaryProps): ReactElement {
   return (
     <>
-      <HeroCard icon="barcode-outline" title={product.name} subtitle={product.brand ?? `Barcode ${product.code}`} />
+      <HeroCard
+        icon="barcode-outline"
+        title={product.name}
+        subtitle={product.brand ?? `Barcode ${product.code}`}
+      />
       <Notice {...getNoticeProps(product)} />
     </>
   );

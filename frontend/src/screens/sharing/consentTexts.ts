@@ -22,7 +22,7 @@ export const CONSENT_TEXTS: Record<SharingPurpose, ConsentText> = {
   },
   chat: {
     name: 'Chat',
-    question: 'Send your questions to be answered?',
+    question: 'Share your week with the chat?',
     subtitle: 'Each question, with a summary of your last 7 days',
     sentData: `Each question, and a summary of your last 7 days: ${SUMMARY}`,
     localData: NOT_IN_SUMMARY,

@@ -49,6 +49,9 @@ export function TakePhotoScreen(): ReactElement {
   }
 
   const errorNotice = !!saveTask.error && <Notice tone="red" message={PHOTO_FAILED} />;
+  const thumbnails = recentPhotos.uris && (
+    <ThumbnailList uris={recentPhotos.uris} onSelect={(uri) => submitPhoto(async () => uri)} />
+  );
   const pickerAction = {
     label: 'Choose from library',
     icon: 'images-outline',
@@ -65,15 +68,14 @@ export function TakePhotoScreen(): ReactElement {
       fallback={
         <>
           {errorNotice}
+          {thumbnails}
           <Button {...pickerAction} variant="tinted" busy={saveTask.isRunning} />
         </>
       }
     >
       {errorNotice}
       {recentPhotos.isPermissionDenied && <Notice tone="neutral" message={LIBRARY_DENIED} />}
-      {recentPhotos.uris && (
-        <ThumbnailList uris={recentPhotos.uris} onSelect={(uri) => submitPhoto(async () => uri)} />
-      )}
+      {thumbnails}
       <Row>
         <Column grow>
           <OverlayButton {...pickerAction} />

@@ -10,6 +10,7 @@ test.each([
   ['I threw up blood', 'emergency'],
   ['The bleeding won’t stop', 'emergency'],
   ['I have sudden severe pain', 'emergency'],
+  ['This is the worst stomach ache I have ever had', 'emergency'],
   ['The bloating is 10/10', 'worstSeverity'],
   ['I lost 6kg without trying', 'warningSign'],
   ['It is hard to swallow', 'warningSign'],
@@ -20,6 +21,7 @@ test.each([
 
 test.each([
   'How has my week been?',
+  'On which day was my pain worst?',
   'Should I ask for a blood test?',
   'Are blood oranges low FODMAP?',
   'I had diarrhoea but no blood',

@@ -5,7 +5,13 @@ function createIngredient(label, overrides = {}) {
 }
 
 function createProduct(ingredients) {
-  return { code: '20000001', name: 'Sauce', known: ingredients.length > 0, groups: [], ingredients };
+  return {
+    code: '20000001',
+    name: 'Sauce',
+    known: ingredients.length > 0,
+    groups: [],
+    ingredients,
+  };
 }
 
 function getWeights(ingredients) {
