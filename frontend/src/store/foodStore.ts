@@ -7,9 +7,10 @@ import {
   selectOwnFoods,
   upsertOwnFood,
 } from '@/services/database/foodRepository';
-import { loadFoodTable } from '@/services/foods/loadFoodTable';
+import { seedFoodTable } from '@/services/foods/seedFoodTable';
 import type { Sql } from '@/services/ports/sql';
 import { createFoodSearch, type FoodSearch } from '@tumwell/common/foods/search';
+import { DISHES, FOODS } from '@tumwell/common/foods/table';
 import type { FindFood, Food, FoodTable } from '@tumwell/common/foods/types';
 
 import type { Core } from './core';
@@ -30,11 +31,13 @@ interface FoodState extends FoodCatalogue {
 export type FoodStore = StoreApi<FoodState>;
 
 export async function openFoodStore({ db, lifecycle }: Core): Promise<FoodStore> {
-  const table = await loadFoodTable(db);
+  // The store reads the bundled assets, so start-up does not wait for seeding. A failed seed is
+  // retried at the next foreground event.
+  lifecycle.foreground.on(() => seedFoodTable(db).catch(() => undefined));
 
   async function readCatalogue(): Promise<FoodCatalogue> {
     const ownFoods = await db.read(selectOwnFoods);
-    const mergedTable = { ...table, foods: [...ownFoods, ...table.foods] };
+    const mergedTable = { foods: [...ownFoods, ...FOODS], dishes: DISHES };
     const foodsById = new Map(mergedTable.foods.map((food) => [food.id, food]));
     return {
       ...mergedTable,

@@ -5,25 +5,16 @@ import { selectJson } from './selectJson';
 
 type TableName = 'foods' | 'dishes' | 'own_foods';
 
-/** Returns the parsed `body` of every row, in insertion order. */
-function selectBodies<Body>(sql: Sql, table: TableName): Promise<Body[]> {
-  return selectJson(
-    sql,
-    `SELECT json_group_array(json(body)) AS json FROM (SELECT body FROM ${table} ORDER BY rowid)`
-  );
-}
-
 function insertBodies(sql: Sql, table: TableName, bodies: { id: string }[]): Promise<void> {
   return sql.run(`INSERT OR IGNORE INTO ${table} SELECT value ->> 'id', value FROM json_each(?)`, [
     JSON.stringify(bodies),
   ]);
 }
 
-/** Returns the seeded table, or undefined when it was not seeded with this `checksum`. */
-export async function selectFoodTable(sql: Sql, checksum: string): Promise<FoodTable | undefined> {
-  const rows = await sql.all('SELECT 1 FROM food_table_checksum WHERE checksum = ?', [checksum]);
-  if (rows.length === 0) return undefined;
-  return { foods: await selectBodies(sql, 'foods'), dishes: await selectBodies(sql, 'dishes') };
+/** Returns undefined when the table has not been seeded. */
+export async function selectTableChecksum(sql: Sql): Promise<string | undefined> {
+  const [row] = await sql.all<{ checksum: string }>('SELECT checksum FROM food_table_checksum');
+  return row?.checksum;
 }
 
 export async function replaceFoodTable(
@@ -38,7 +29,10 @@ export async function replaceFoodTable(
 }
 
 export function selectOwnFoods(sql: Sql): Promise<Food[]> {
-  return selectBodies(sql, 'own_foods');
+  return selectJson(
+    sql,
+    'SELECT json_group_array(json(body)) AS json FROM (SELECT body FROM own_foods ORDER BY rowid)'
+  );
 }
 
 /** Ignores each food whose id is already stored. */

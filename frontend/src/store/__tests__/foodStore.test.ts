@@ -1,33 +1,52 @@
 import { itemOf } from '@/rules/mealItems';
 import { ownFood } from '@/rules/ownFoods';
-import { replaceFoodTable, selectFoodTable } from '@/services/database/foodRepository';
-import { DISHES, FOODS, TABLE_CHECKSUM } from '@tumwell/common/foods/table';
+import { replaceFoodTable } from '@/services/database/foodRepository';
+import { DISHES, FOODS } from '@tumwell/common/foods/table';
 import { meal } from '@tumwell/test/support/entries';
 import { testPorts } from '@tumwell/test/support/testPorts';
 
-import { openCore } from '../core';
+import { type Core, openCore } from '../core';
 import { openFoodStore } from '../foodStore';
 
-async function openTestStore(ports = testPorts()) {
-  const core = await openCore(ports);
+async function openTestStore() {
+  const core = await openCore(testPorts());
   const store = await openFoodStore(core);
   return { ...core, getState: store.getState };
 }
 
-test('the first start seeds the bundled table into SQLite', async () => {
-  const { db } = await openTestStore();
-  const table = await db.read((sql) => selectFoodTable(sql, TABLE_CHECKSUM));
-  expect(table).toEqual({ foods: FOODS, dishes: DISHES });
+async function readStoredIds({ db }: Core, table: string) {
+  const rows = await db.read((sql) =>
+    sql.all<{ id: string }>(`SELECT id FROM ${table} ORDER BY rowid`)
+  );
+  return rows.map((row) => row.id);
+}
+
+test('opening the store does not wait for seeding', async () => {
+  expect(await readStoredIds(await openTestStore(), 'foods')).toEqual([]);
 });
 
-test('a stored table with another checksum is replaced, and own foods are kept', async () => {
-  const ports = testPorts();
-  const { db, getState } = await openTestStore(ports);
-  const ketjap = await getState().addOwnFood('ketjap');
-  await db.write([], (sql) => replaceFoodTable(sql, 'outdated', { foods: [], dishes: [] }));
+test.each([
+  ['foods', FOODS],
+  ['dishes', DISHES],
+])('the first foreground event seeds the %s into SQLite', async (table, records) => {
+  const app = await openTestStore();
+  await app.lifecycle.foreground.emit();
+  expect(await readStoredIds(app, table)).toEqual(records.map(({ id }) => id));
+});
 
-  const restarted = await openTestStore(ports);
-  expect(restarted.getState().foods).toEqual([ketjap, ...FOODS]);
+test('a stored table with another checksum is replaced', async () => {
+  const app = await openTestStore();
+  const outdatedTable = { foods: [ownFood('retired food')], dishes: [] };
+  await app.db.write([], (sql) => replaceFoodTable(sql, 'outdated', outdatedTable));
+  await app.lifecycle.foreground.emit();
+  expect(await readStoredIds(app, 'foods')).toHaveLength(FOODS.length);
+});
+
+test('seeding keeps own foods', async () => {
+  const app = await openTestStore();
+  const { id } = await app.getState().addOwnFood('ketjap');
+  await app.lifecycle.foreground.emit();
+  expect(await readStoredIds(app, 'own_foods')).toEqual([id]);
 });
 
 test('an own food is of unknown level by default', async () => {
