@@ -7,7 +7,7 @@ import { selectHealthSamples } from '@/services/database/healthRepository';
 import type { Diary } from '@/services/diary/diary';
 import type { HealthAnalysis, HealthDay, HealthLink } from '@/types/health';
 import type { DayKey, DayRange } from '@/types/time';
-import { runInSlices } from '@/utils/background';
+import { letScreenDraw, runInSlices } from '@/utils/background';
 
 interface Sources {
   db: Database;
@@ -27,6 +27,8 @@ export async function readHealthDays(
 /** Reads only the link window, so its cost does not grow with the age of the diary. */
 export async function readHealthAnalysis(sources: Sources, today: DayKey): Promise<HealthAnalysis> {
   const { diary } = sources;
+  // After a save, this lets the reads that update the score enter the database queue first.
+  await letScreenDraw();
   const linkWindow = getLinkWindow(await diary.readLoggedDays(), today);
   const healthDays = await readHealthDays(sources, { from: linkWindow.from, to: today });
   const days = healthDays.length > 0 ? await diary.readDays(linkWindow, ['symptom', 'stool']) : [];
