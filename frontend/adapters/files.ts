@@ -4,8 +4,16 @@ import { shareAsync } from 'expo-sharing';
 
 import type { FileName, Files } from '@/services/ports/files';
 
-/** The `printed` and `picked` names are fixed by expo-print and expo-document-picker. */
-const CACHE_DIRECTORIES = { shared: 'Shared', printed: 'Print', picked: 'DocumentPicker' };
+/** Every name except `shared` is fixed by the Expo module that writes to that directory. */
+const CACHE_DIRECTORIES = {
+  shared: 'Shared',
+  printed: 'Print',
+  picked: 'DocumentPicker',
+  // A photo stays in one of these when saving it fails or is interrupted.
+  capturedPhotos: 'Camera',
+  pickedPhotos: 'ImagePicker',
+  resizedPhotos: 'ImageManipulator',
+};
 
 /** Android offers the apps that accept the type. */
 const MIME_TYPES: Record<string, string> = {

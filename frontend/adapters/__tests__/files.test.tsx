@@ -69,6 +69,15 @@ test('clear deletes exported, printed and picked files', async () => {
   expect(files.map((file) => file.exists)).toEqual([false, false, false]);
 });
 
+test.each(['Camera', 'ImagePicker', 'ImageManipulator'])(
+  'clear deletes a photo left in the %s cache',
+  async (directoryName) => {
+    const photo = createCacheFile(`${directoryName}/lunch.jpg`);
+    await phoneFiles.clear();
+    expect(photo.exists).toBe(false);
+  }
+);
+
 test('clear keeps unrelated cache files', async () => {
   const font = createCacheFile('Inter.ttf');
   await phoneFiles.clear();
