@@ -80,7 +80,7 @@ test('export, delete all and two restores give the same score and streak', async
 
   await phone.tap('Restore from a backup');
   await chooseFile(phone, backup.text);
-  await phone.sees('6 January 2027 to 7 January 2027', 'Photos are not included');
+  await phone.sees('6 Jan 2027 to 7 Jan 2027', 'Photos are not included');
   await expect(page.getByRole('listitem')).toHaveText([/Meals1 new/, /Water1 new/]);
   await phone.tap('Restore');
   await phone.sees('2 entries added');

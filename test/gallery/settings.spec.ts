@@ -47,7 +47,7 @@ test('restore', async ({ phone }) => {
     serializeDocument({ symptoms: [{ ...COMPLETE_DOCUMENT.symptoms[0], severity: 12 }] })
   );
   await phone.sees('Nothing was changed');
-  await shoot(phone, 'restore-refused');
+  await shoot(phone, 'restore-rejected');
   await chooseFile(phone, serializeDocument(COMPLETE_DOCUMENT));
   await phone.sees('Meals');
   await shoot(phone, 'restore-found');

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 
 import { BlankSlate } from '@/components/base/BlankSlate';
@@ -14,11 +15,14 @@ export function FailurePage(props: FailurePageProps): ReactElement {
   const styles = useStyles();
   return (
     <SafeAreaView style={styles.page}>
-      <BlankSlate emblem={{ icon: 'alert-circle-outline', tone: 'red' }} {...props} />
+      <ScrollView contentContainerStyle={styles.content}>
+        <BlankSlate emblem={{ icon: 'alert-circle-outline', tone: 'red' }} {...props} />
+      </ScrollView>
     </SafeAreaView>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  page: { flex: 1, justifyContent: 'center', padding: SCREEN_EDGE, backgroundColor: colors.page },
+  page: { flex: 1, backgroundColor: colors.page },
+  content: { flexGrow: 1, justifyContent: 'center', padding: SCREEN_EDGE },
 }));

@@ -17,7 +17,7 @@ export function DayStartSheet({ onClose }: Closable): ReactElement {
   return (
     <SettingSheet
       title="Day starts at"
-      lead="Anything logged before this hour counts towards the day before, so a night shift stays in one day. Past days are regrouped too."
+      lead="Entries before this hour belong to the day before, so a night shift stays in one day. Past days are regrouped too."
       onSave={(keep) => keep({ dayStartHour })}
       onClose={onClose}
     >

@@ -32,7 +32,7 @@ export function EraseSheet({ onClose }: Closable): ReactElement {
         busy={isRunning}
         onPress={() => start(erase)}
       />
-      <Button label="Keep my data" variant="text" onPress={close} />
+      {!isRunning && !error && <Button label="Keep my data" variant="text" onPress={close} />}
     </>
   );
   return (

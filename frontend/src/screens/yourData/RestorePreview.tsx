@@ -10,7 +10,7 @@ import { useSettings } from '@/hooks/useSettings';
 import type { RestorePlan } from '@/types/diaryFile';
 import { formatNumber } from '@/utils/format';
 
-import { changesAnything, findingsOf, notesOn, periodOf } from './describePlan';
+import { changesAnything, findingsOf, notesOn, formatFilePeriod } from './describePlan';
 
 interface RestorePreviewProps {
   fileName: string;
@@ -34,7 +34,7 @@ export const RestorePreview = memo(function RestorePreview({
       <ListRow
         emblem={{ icon: 'archive-outline', tone: 'blue' }}
         title={fileName}
-        subtitle={periodOf(plan.file)}
+        subtitle={formatFilePeriod(plan.file)}
       />
       <Notice
         title={changesAnything(plan) ? undefined : 'Nothing new in this backup'}

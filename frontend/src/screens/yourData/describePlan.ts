@@ -8,7 +8,8 @@ import { ofKind } from '@/rules/diaryDays';
 import { byTime } from '@/rules/moments';
 import type { DiaryFile, RestorePlan, UserRecords } from '@/types/diaryFile';
 import type { EntryKind } from '@/types/entries';
-import { countOf, formatDay, listOf } from '@/utils/format';
+import { formatRange } from '@/utils/describePeriod';
+import { countOf, listOf } from '@/utils/format';
 
 interface Subject {
   label: string;
@@ -56,12 +57,13 @@ export function changesAnything({ additions, settings }: RestorePlan): boolean {
   return settings !== null || Object.values(additions).some((list) => list.length > 0);
 }
 
-export function periodOf({ records, basis }: DiaryFile): string {
+export function formatFilePeriod({ records, basis }: DiaryFile): string {
   if (records.entries.length === 0) return 'No diary entries';
   const first = records.entries.reduce((a, b) => (byTime(a, b) <= 0 ? a : b));
   const last = records.entries.reduce((a, b) => (byTime(a, b) > 0 ? a : b));
-  const ends = [first, last].map(({ at }) => formatDay(dayOf(at, basis.dayStartHour), 'full'));
-  return [...new Set(ends)].join(' to ');
+  const from = dayOf(first.at, basis.dayStartHour);
+  const to = dayOf(last.at, basis.dayStartHour);
+  return formatRange({ from, to }, 'shortWithYear');
 }
 
 export function notesOn(
