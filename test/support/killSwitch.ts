@@ -1,4 +1,4 @@
-import type { BrowserContext, Page } from '@playwright/test';
+import type { Page } from '@playwright/test';
 
 interface SqlGate {
   /** Messages forwarded to the SQLite worker, counted from the first BEGIN. */
@@ -35,12 +35,15 @@ export async function installSqlGate(page: Page, messageLimit: number) {
   }, messageLimit);
 }
 
-/** Crashes the renderer process of `page`, so no unload handler, flush or rollback runs. */
-export async function killPage(context: BrowserContext, page: Page) {
-  const session = await context.newCDPSession(page);
+/** Sends SIGKILL to the test browser's renderers, so no unload handler, flush or rollback runs. */
+export async function killPage(page: Page) {
+  const session = await page.context().browser()!.newBrowserCDPSession();
+  const { processInfo } = await session.send('SystemInfo.getProcessInfo');
   const crashEvent = page.waitForEvent('crash');
-  // The command never gets a response, and rejects when the page closes.
-  session.send('Page.crash').catch(() => undefined);
+  for (const { type, id } of processInfo) {
+    if (type === 'renderer') process.kill(id, 'SIGKILL');
+  }
   await crashEvent;
+  await session.detach();
   await page.close();
 }
