@@ -3,7 +3,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { App } from '@tumwell/frontend/App';
 
 import { browserPorts } from './browserPorts';
-import { followOtherWindows, prepareFromAddress } from './browserSetup';
+import { disableSvgShrinking, followOtherWindows, prepareFromAddress } from './browserSetup';
 import { exposeSqlConsole } from './sqlConsole';
 import { Workbench } from '../panel/Workbench';
 
@@ -15,6 +15,7 @@ const OTHER_TAB_NOTE_MS = 1500;
 const ports = browserPorts();
 const showsWorkbench = window.top === window && window.innerWidth >= WORKBENCH_MIN_WIDTH;
 followOtherWindows();
+disableSvgShrinking();
 exposeSqlConsole();
 
 /** Only one tab can have SQLite's file open, so any other waits its turn. */

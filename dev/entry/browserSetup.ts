@@ -34,3 +34,8 @@ export async function prepareFromAddress(ports: Ports): Promise<void> {
   }
   history.replaceState(null, '', location.pathname);
 }
+
+/** `flex-shrink` defaults to 0 on a phone and 1 in CSS, where it would clip the charts' dots. */
+export function disableSvgShrinking(): void {
+  document.head.insertAdjacentHTML('beforeend', '<style>svg { flex-shrink: 0 }</style>');
+}

@@ -50,11 +50,14 @@ export function describeSymptomDays({ symptomDays, wellDays }: SymptomSummary): 
   return `${countOf(symptomDays, 'day')} with symptoms${well}.`;
 }
 
-/** Null unless one time of day has more symptoms than each of the others. */
-export function describeWorstTime({ byTimeOfDay }: SymptomSummary): string | null {
-  const most = Math.max(...Object.values(byTimeOfDay));
-  const [time, tied] = TIMES_OF_DAY.filter((one) => byTimeOfDay[one] === most);
-  return tied ? null : `Most often in the ${time}`;
+const MIN_PEAK_COUNT = 3;
+
+/** Returns null when the highest count in `byTimeOfDay` is tied or under `MIN_PEAK_COUNT`. */
+export function describePeakTime({ byTimeOfDay }: SymptomSummary): string | null {
+  const maxCount = Math.max(...Object.values(byTimeOfDay));
+  const peakTimes = TIMES_OF_DAY.filter((time) => byTimeOfDay[time] === maxCount);
+  if (peakTimes.length > 1 || maxCount < MIN_PEAK_COUNT) return null;
+  return `Most often in the ${peakTimes[0]}`;
 }
 
 export function describeWater(water: WaterSummary, unit: VolumeUnit): string | null {

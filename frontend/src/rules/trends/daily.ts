@@ -1,8 +1,6 @@
-import { daysIn } from '@/rules/days';
 import { hasMeal, ofKind, symptomLoad, symptomsKnown, waterDrunk } from '@/rules/diaryDays';
 import { highItemsEaten, scoreDay } from '@/rules/score';
 import type { DiaryDay } from '@/types/diary';
-import type { DayKey, DayRange } from '@/types/time';
 
 import { averageOf } from './tally';
 
@@ -23,21 +21,11 @@ export const DAILY = {
 
 export type DailyMeasure = keyof typeof DAILY;
 
-export interface CalendarDay {
-  day: DayKey;
-  logged?: DiaryDay;
+/** Averages `measure` over the days that have it. Returns null when none has. */
+export function calculateDailyMean(days: DiaryDay[], measure: DailyMeasure): number | null {
+  return averageOf(days.map(DAILY[measure]));
 }
 
-/** Every day of the range, the unlogged ones too. */
-export function calendarOf(range: DayRange, days: DiaryDay[]): CalendarDay[] {
-  const logged = new Map(days.map((day) => [day.day, day]));
-  return daysIn(range).map((day) => ({ day, logged: logged.get(day) }));
-}
-
-export function measureOn({ logged }: CalendarDay, measure: DailyMeasure): number | null {
-  return logged ? DAILY[measure](logged) : null;
-}
-
-export function metWaterGoal(day: DiaryDay): boolean {
+export function hasMetWaterGoal(day: DiaryDay): boolean {
   return waterDrunk(day) >= day.waterGoalMl;
 }

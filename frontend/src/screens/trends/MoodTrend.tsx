@@ -4,8 +4,8 @@ import { LineChart } from '@/components/charts/LineChart';
 import { ENTRY_EMBLEMS } from '@/components/entries/emblems';
 import { describeMood } from '@/utils/describePeriod';
 
-import { buildDailyPoints, describeSeries } from './dailyPoints';
-import { NotLogged } from './NotLogged';
+import { EmptyTrendRow } from './EmptyTrendRow';
+import { buildSeries, describeSeries } from './series';
 import { TrendPanel, TrendPart } from './TrendPanel';
 import type { Trends } from './useTrends';
 
@@ -16,13 +16,13 @@ const SCALES = [
   { measure: 'mood', title: 'Mood', note: '1 very low, 5 great', tone: ENTRY_EMBLEMS.mood.tone },
 ] as const;
 
-export function MoodTrend({ calendar, summary }: Trends): ReactElement {
+export function MoodTrend({ periods, summary }: Trends): ReactElement {
   const finding = describeMood(summary);
-  if (!finding) return <NotLogged kind="mood" title={TITLE} />;
+  if (!finding) return <EmptyTrendRow kind="mood" title={TITLE} />;
   return (
     <TrendPanel emblem={ENTRY_EMBLEMS.mood} title={TITLE} finding={finding}>
       {SCALES.map(({ measure, title, note, tone }) => {
-        const points = buildDailyPoints(calendar, measure);
+        const points = buildSeries(periods, measure);
         return (
           <TrendPart key={measure} title={title} note={note}>
             <LineChart

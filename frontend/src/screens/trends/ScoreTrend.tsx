@@ -9,7 +9,7 @@ import { Column, Row } from '@/components/layout/Flex';
 import { radius, space, themedStyles, useTheme } from '@/theme';
 import { countOf } from '@/utils/format';
 
-import { buildDailyPoints, describeSeries } from './dailyPoints';
+import { buildSeries, describeSeries, getPeriodUnit } from './series';
 import type { Trends } from './useTrends';
 
 const AXIS_MIN_OPTIONS = [60, 40, 20, 0];
@@ -20,20 +20,26 @@ function selectAxisMin(points: ChartPoint[]): number | undefined {
   return AXIS_MIN_OPTIONS.find((option) => option <= Math.min(...scores));
 }
 
-function describeChange(score: number, before: number | null, length: number): string {
-  const period = `the ${length} days before`;
-  if (before === null) return `No entries in ${period}`;
-  if (score === before) return `The same as ${period}`;
-  return `${score > before ? 'Up' : 'Down'} from ${before} in ${period}`;
+function describeChange(change: number, { previousScore, dayCount }: Trends): string {
+  const periodText = `the ${dayCount} days before`;
+  if (previousScore === null) return `No entries in ${periodText}`;
+  if (change === 0) return `The same as ${periodText}`;
+  return `${change > 0 ? 'Up' : 'Down'} from ${Math.round(previousScore)} in ${periodText}`;
 }
 
-export function ScoreTrend({ calendar, summary, scoreBefore }: Trends): ReactElement {
+function describeCoverage({ periods, summary, dayCount, isTodayLogged }: Trends): string {
+  const prefix = getPeriodUnit(periods) === 'week' ? 'Weekly averages. ' : '';
+  const suffix = isTodayLogged ? ', counting today so far' : '';
+  return `${prefix}${summary.loggedDays} of ${dayCount} days logged${suffix}.`;
+}
+
+export function ScoreTrend(trends: Trends): ReactElement {
+  const { periods, summary, previousScore } = trends;
   const styles = useStyles();
   const { colors } = useTheme();
   const score = Math.round(summary.averageScore ?? 0);
-  const before = scoreBefore === null ? null : Math.round(scoreBefore);
-  const change = score - (before ?? score);
-  const points = buildDailyPoints(calendar, 'score');
+  const change = previousScore === null ? 0 : score - Math.round(previousScore);
+  const points = buildSeries(periods, 'score');
   return (
     <HeroCard title="Average wellness score" titleVariant="strong">
       <Column gap="xxs">
@@ -51,7 +57,7 @@ export function ScoreTrend({ calendar, summary, scoreBefore }: Trends): ReactEle
           )}
         </Row>
         <Text variant="note" color="onFill">
-          {describeChange(score, before, calendar.length)}
+          {describeChange(change, trends)}
         </Text>
       </Column>
       <LineChart
@@ -61,11 +67,9 @@ export function ScoreTrend({ calendar, summary, scoreBefore }: Trends): ReactEle
         min={selectAxisMin(points)}
         max={100}
       />
-      {summary.loggedDays < calendar.length && (
-        <Text variant="caption" color="onFill">
-          {summary.loggedDays} of {calendar.length} days logged
-        </Text>
-      )}
+      <Text variant="caption" color="onFill">
+        {describeCoverage(trends)}
+      </Text>
     </HeroCard>
   );
 }

@@ -8,14 +8,14 @@ import { STOOL_FORMS } from '@/types/trends';
 import { describeStoolCount, formatShare, STOOL_FORM_TYPES } from '@/utils/describePeriod';
 import { capitalise, listOf } from '@/utils/format';
 
-import { NotLogged } from './NotLogged';
+import { EmptyTrendRow } from './EmptyTrendRow';
 import { TrendPanel, TrendPart } from './TrendPanel';
 import type { Trends } from './useTrends';
 
 const EMBLEM = ENTRY_EMBLEMS.stool;
 
 export function StoolTrend({ summary: { stools } }: Trends): ReactElement {
-  if (stools.count === 0) return <NotLogged kind="stool" title="Stool" />;
+  if (stools.count === 0) return <EmptyTrendRow kind="stool" title="Stool" />;
   const points = BRISTOL_TYPES.map((type) => ({
     label: String(type),
     value: stools.byType[type],

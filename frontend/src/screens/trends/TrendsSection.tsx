@@ -15,20 +15,20 @@ import { SymptomTrend } from './SymptomTrend';
 import { useTrends } from './useTrends';
 import { WaterTrend } from './WaterTrend';
 
-const LENGTHS = [7, 30, 90] as const;
+const DAY_COUNTS = [7, 30, 90] as const;
 
 export function TrendsSection(): ReactElement {
-  const [length, setLength] = useState<number>(LENGTHS[0]);
-  const query = useTrends(length);
+  const [dayCount, setDayCount] = useState<number>(DAY_COUNTS[0]);
+  const query = useTrends(dayCount);
   return (
     <>
       <Row role="radiogroup" aria-label="Period">
-        {LENGTHS.map((option) => (
+        {DAY_COUNTS.map((option) => (
           <Chip
             key={option}
             label={countOf(option, 'day')}
-            checked={option === length}
-            onPress={() => setLength(option)}
+            checked={option === dayCount}
+            onPress={() => setDayCount(option)}
             style={styles.period}
           />
         ))}
@@ -36,7 +36,7 @@ export function TrendsSection(): ReactElement {
       <Loaded query={query}>
         {(trends) =>
           trends.summary.loggedDays === 0 ? (
-            <NoTrends length={trends.calendar.length} />
+            <NoTrends dayCount={trends.dayCount} />
           ) : (
             <>
               <ScoreTrend {...trends} />

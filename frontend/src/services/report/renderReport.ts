@@ -78,6 +78,6 @@ export function* renderReport(
   return renderDocument(report, [
     html`<div class="summary-page">${summary}</div>`,
     html`<div class="page-break">${sections}</div>`,
-    html`<div class="page-break">${appendix}</div>`,
+    appendix,
   ]);
 }

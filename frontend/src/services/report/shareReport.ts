@@ -23,6 +23,7 @@ export async function shareReport(
   const html = await runInSlices(
     renderReport(report, (progress) => onProgress(READ_WEIGHT + progress * RENDER_WEIGHT))
   );
+  if (signal.aborted) return;
   const fileName = `${formatReportTitle(range)}.pdf` as const;
   await sources.ports.printer.sharePdf({ fileName, html }, signal);
 }

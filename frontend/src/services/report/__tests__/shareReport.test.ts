@@ -111,3 +111,12 @@ test('progress increases monotonically over a long range', async () => {
   expect(values.length).toBeGreaterThan(50);
   expect(values).toEqual([...values].sort((a, b) => a - b));
 });
+
+test('a report aborted while the diary is read is not printed', async () => {
+  const runtime = await openApp([]);
+  const sharePdf = jest.spyOn(runtime.ports.printer, 'sharePdf');
+  const controller = new AbortController();
+  const options = { signal: controller.signal, onProgress: () => controller.abort() };
+  await shareReport(runtime, DEFAULT_RANGE, options);
+  expect(sharePdf).not.toHaveBeenCalled();
+});

@@ -32,7 +32,7 @@ const ALERT_LABELS: Record<AlertKind, AlertLabel> = {
   hardRun: { name: 'Runs of hard stools', rule: `${SHORTEST_RUN} or more of type 1 or 2 in a row` },
   nightSymptom: { name: 'Symptoms in the night', rule: 'From 00:00 to 06:00' },
   worseningWeek: {
-    name: 'A worsening week',
+    name: 'Worsening weeks',
     rule: `Daily symptom load at least ${MIN_LOAD_FACTOR} times the week before’s, and ${MIN_LOAD_INCREASE} points above it`,
   },
 };

@@ -38,7 +38,7 @@ export function renderHealthLinks({ healthLinks, range }: CareReport): Html | nu
   if (healthLinks.length === 0) return null;
   return renderSection(
     'Health links',
-    `Measures from the phone’s health store, set against symptoms over as many as ${LINK_WINDOW_DAYS} days up to ${formatDay(range.to, 'full')}.`,
+    `Measures from the phone’s health store, set against symptoms up to ${formatDay(range.to, 'full')} (at most ${LINK_WINDOW_DAYS} days).`,
     [renderTable(COLUMNS, healthLinks.map(buildRow))]
   );
 }

@@ -55,7 +55,8 @@ export function renderSuspects(report: CareReport): Html | null {
   }
   if (blocks.length === 0) return renderSection(TITLE, 'No food stands out so far.');
 
-  const windowText = `From as many as ${WINDOW_DAYS} logged days up to ${formatDay(report.today, 'full')}.`;
+  const windowText = `From the diary up to ${formatDay(report.today, 'full')} (at most ${WINDOW_DAYS} logged days).`;
   const transitText = `Transit time: ${inSentence(describeTransit(transit))}.`;
-  return renderSection(TITLE, `${windowText} ${transitText}`, blocks);
+  const countsText = '“What followed” leaves out meals whose outcome was not logged.';
+  return renderSection(TITLE, `${windowText} ${transitText} ${countsText}`, blocks);
 }

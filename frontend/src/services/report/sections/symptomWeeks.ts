@@ -1,10 +1,11 @@
 import { daysInWeek } from 'date-fns/constants';
 
 import { daysIn, rangeEnding } from '@/rules/days';
-import { type CalendarDay, calendarOf, measureOn } from '@/rules/trends/daily';
+import { DAILY } from '@/rules/trends/daily';
 import { countDays, type Period, splitIntoPeriods } from '@/rules/trends/periods';
 import { summariseSymptoms } from '@/rules/trends/symptoms';
 import type { CareReport } from '@/types/report';
+import type { DayKey } from '@/types/time';
 import { formatRange } from '@/utils/describePeriod';
 import { formatDay } from '@/utils/format';
 
@@ -18,8 +19,10 @@ const DAYS_PER_TABLE = 16 * daysInWeek;
 const LEGEND =
   'Each box holds the day’s worst severity. A well day (0) was marked “no symptoms”. An empty box is a day with no word on symptoms.';
 
-function renderDayCell(calendarDay: CalendarDay): Html {
-  const severity = measureOn(calendarDay, 'maxSeverity');
+function renderDayCell(week: Period, dayKey: DayKey): Html {
+  if (dayKey < week.from) return html`<span></span>`;
+  const day = week.days.find((loggedDay) => loggedDay.day === dayKey);
+  const severity = day ? DAILY.maxSeverity(day) : null;
   if (severity === null) return html`<span class="unknown">&nbsp;</span>`;
   if (severity === 0) return html`<span class="well">0</span>`;
   return html`<span class="${severity < MIN_SEVERE_VALUE ? 'mild' : 'severe'}">${severity}</span>`;
@@ -28,9 +31,7 @@ function renderDayCell(calendarDay: CalendarDay): Html {
 function buildRow(week: Period): Content[] {
   const { symptomDays, wellDays, worstSeverity } = summariseSymptoms(week.days);
   const unknownDays = countDays(week) - symptomDays - wellDays;
-  const dayCells = calendarOf(rangeEnding(week.to, daysInWeek), week.days).map((calendarDay) =>
-    calendarDay.day < week.from ? html`<span></span>` : renderDayCell(calendarDay)
-  );
+  const dayCells = daysIn(rangeEnding(week.to, daysInWeek)).map((day) => renderDayCell(week, day));
   const weekCell = html`<div class="week">${dayCells}</div>`;
   return [formatRange(week), weekCell, symptomDays, wellDays, unknownDays, worstSeverity ?? '—'];
 }

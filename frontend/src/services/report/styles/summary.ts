@@ -73,22 +73,20 @@ export const SUMMARY_STYLES = html`<style>
   .note b {
     color: ${text};
   }
+  /* The svg must be the flex item itself: WebKit does not stretch a nested one in print. */
   .plot {
-    position: relative;
-    flex: 1 0 24pt;
-    margin: 6pt 14pt 5pt 24pt;
-  }
-  .plot.date-axis {
-    flex: 0 0 11pt;
-    margin-block: 0;
-  }
-  .plot svg {
-    position: absolute;
-    width: 100%;
-    height: 100%;
+    flex: 1 0 auto;
+    width: calc(100% - 38pt);
+    height: 20pt;
+    margin: 6pt 14pt 7pt 24pt;
     overflow: visible;
     font-size: 7.5pt;
     fill: ${secondary};
+  }
+  .plot.date-axis {
+    flex: none;
+    height: 11pt;
+    margin-block: 0;
   }
   .grid-line {
     stroke: ${border};

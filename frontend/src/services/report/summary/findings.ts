@@ -55,11 +55,14 @@ function describeSupplements(report: CareReport): string {
 }
 
 function describeAlerts({ alerts }: CareReport): string {
-  return listOf(groupAlertsByKind(alerts).map(({ name }) => inSentence(name))) || 'None';
+  const phrases = groupAlertsByKind(alerts).map(
+    (group) => `${inSentence(group.name)}\u00a0(${group.alerts.length})`
+  );
+  return listOf(phrases) || 'None';
 }
 
 function describeTriggers({ triggers }: CareReport): string {
-  if (!triggers) return '';
+  if (!triggers || triggers.candidates.length === 0) return '';
   const phrases = selectByVerdict('standsOut', triggers.candidates).map((suspect) => {
     const ambiguity = suspect.alwaysWith.length > 0 ? ' or a food eaten with it' : '';
     return `${inSentence(suspect.name)}${ambiguity} (${inSentence(describeConfidence(suspect))})`;

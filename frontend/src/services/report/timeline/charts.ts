@@ -1,7 +1,6 @@
-import { DAILY, type DailyMeasure } from '@/rules/trends/daily';
+import { calculateDailyMean, type DailyMeasure } from '@/rules/trends/daily';
 import type { Period } from '@/rules/trends/periods';
 import { summariseStools } from '@/rules/trends/stools';
-import { averageOf } from '@/rules/trends/tally';
 import { BRISTOL_TYPES } from '@/types/entries';
 import { axisTop } from '@/utils/axis';
 
@@ -18,7 +17,7 @@ export interface TimelineChart {
 }
 
 function buildSeries(periods: Period[], measure: DailyMeasure): Series {
-  return periods.map(({ days }) => averageOf(days.map(DAILY[measure])));
+  return periods.map(({ days }) => calculateDailyMean(days, measure));
 }
 
 function buildStoolBubbles(periods: Period[]): Bubble[] {

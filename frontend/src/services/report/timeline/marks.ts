@@ -17,8 +17,6 @@ const MAX_COLUMN_WIDTH_BANDS = 0.7;
 const MAX_POINT_RADIUS_PX = 3;
 const MAX_BUBBLE_RADIUS_PX = 4;
 const MIN_BUBBLE_RADIUS_PX = 1;
-/** Distinguishes a value of 0 from a gap. */
-const ZERO_COLUMN_HEIGHT_PX = 1.5;
 
 function renderCircle(scale: Scale, index: number, value: number, radiusPx: number): Html {
   const [x, y] = [scale.getX(index), scale.getY(value)];
@@ -45,8 +43,12 @@ export function renderColumns(series: Series, scale: Scale): Content {
   return series.map((value, index) => {
     if (value === null) return null;
     const [x, y] = [scale.getX(index - widthBands / 2), scale.getY(value)];
-    const height = value === 0 ? ZERO_COLUMN_HEIGHT_PX : scale.getHeight(value);
-    return html`<rect x="${x}" y="${y}" width="${width}" height="${height}" />`;
+    if (value === 0) {
+      const x2 = scale.getX(index + widthBands / 2);
+      // A line on the axis distinguishes 0 from a gap.
+      return html`<line x1="${x}" y1="${y}" x2="${x2}" y2="${y}" />`;
+    }
+    return html`<rect x="${x}" y="${y}" width="${width}" height="${scale.getHeight(value)}" />`;
   });
 }
 

@@ -41,12 +41,10 @@ function renderChart(chart: TimelineChart, periods: Period[]): Html {
   const scale = createScale(periods.length, min, max);
   const gridLines = [min, (min + max) / 2, max].map((value) => renderGridLine(value, scale));
   return html`<p class="note"><b>${title}</b> · ${legend}</p>
-    <div class="plot">
-      <svg>
-        ${renderGaps(periods, scale)} ${gridLines}
-        <g class="marks">${chart.renderMarks(scale)}</g>
-      </svg>
-    </div>`;
+    <svg class="plot">
+      ${renderGaps(periods, scale)} ${gridLines}
+      <g class="marks">${chart.renderMarks(scale)}</g>
+    </svg>`;
 }
 
 function renderDateAxis(report: CareReport, periods: Period[]): Html {
@@ -57,7 +55,7 @@ function renderDateAxis(report: CareReport, periods: Period[]): Html {
     if (index % step !== 0) return null;
     return html`<text x="${getX(index)}" y="9">${formatDay(from, dateStyle)}</text>`;
   });
-  return html`<div class="plot date-axis"><svg text-anchor="middle">${labels}</svg></div>`;
+  return html`<svg class="plot date-axis" text-anchor="middle">${labels}</svg>`;
 }
 
 /** Stacks the score, symptom, stool and food charts on one shared time axis. */

@@ -5,13 +5,13 @@ import { ENTRY_EMBLEMS } from '@/components/entries/emblems';
 import { useOpenEntryForm } from '@/hooks/useOpenEntryForm';
 import type { EntryKind } from '@/types/entries';
 
-interface NotLoggedProps {
+interface EmptyTrendRowProps {
   kind: EntryKind;
   title: string;
 }
 
-/** Takes the place of a chart that would be empty, and leads to the form that fills it. */
-export function NotLogged({ kind, title }: NotLoggedProps): ReactElement {
+/** Replaces a chart that has no data, and opens the entry form for `kind`. */
+export function EmptyTrendRow({ kind, title }: EmptyTrendRowProps): ReactElement {
   const forms = useOpenEntryForm();
   return (
     <ListRow
