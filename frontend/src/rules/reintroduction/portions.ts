@@ -32,14 +32,15 @@ function fullPortion(food: Food, recentMeals: Meal[]): number {
   return food.isAlcohol ? Math.min(food.highMinGrams, food.serving.grams) : food.highMinGrams;
 }
 
-function weighable(grams: number): number {
+/** Rounds `grams`, and clamps it to `LIMITS.grams`, which a restore enforces. */
+function roundPortion(grams: number): number {
   const rounded = grams < WHOLE_GRAMS_FROM ? toOneDecimal(grams) : Math.round(grams);
-  return Math.max(LIMITS.grams.min, rounded);
+  return Math.min(LIMITS.grams.max, Math.max(LIMITS.grams.min, rounded));
 }
 
 export function portionsFor(food: Food, recentMeals: Meal[]): PerChallengeDay<number> {
   const full = fullPortion(food, recentMeals);
-  return [weighable(full / 4), weighable(full / 2), weighable(full)];
+  return [roundPortion(full / 4), roundPortion(full / 2), roundPortion(full)];
 }
 
 /** An own food has no household measure, so the last of `portionsGrams` becomes its serving. */

@@ -31,6 +31,12 @@ test('an own food is tested up to its median amount in recent meals', () => {
   expect(portionsFor(food, meals)).toEqual([5, 10, 20]);
 });
 
+test('no portion is above the largest amount that a meal item can hold', () => {
+  const food = ownFood('Broth');
+  const meals = [meal('2027-01-07T12:00', [itemOf(food, 4000), itemOf(food, 4000)])];
+  expect(portionsFor(food, meals)).toEqual([2000, 4000, 5000]);
+});
+
 test('no portion is below the smallest amount that a meal can hold', () => {
   const food = { ...findFoodByName('saffron'), serving: { label: '1 pinch', grams: 0.1 } };
   expect(portionsFor(food, [])).toEqual([0.1, 0.1, 0.1]);
