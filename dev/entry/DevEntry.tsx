@@ -1,4 +1,5 @@
 import { type ReactElement, useEffect, useState } from 'react';
+import { enableScreens } from 'react-native-screens';
 
 import { App } from '@tumwell/frontend/App';
 
@@ -17,6 +18,8 @@ const showsWorkbench = window.top === window && window.innerWidth >= WORKBENCH_M
 followOtherWindows();
 disableSvgShrinking();
 exposeSqlConsole();
+// On by default only on phones. Without it, an inactive tab stays visible to keyboard focus.
+enableScreens();
 
 /** Only one tab can have SQLite's file open, so any other waits its turn. */
 function AppInOneTab(): ReactElement | null {
