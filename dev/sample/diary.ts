@@ -15,6 +15,15 @@ import { getSampleSeed } from './cycle';
 import { SAMPLE_MENU } from './menu';
 
 const GARLIC_DELAY_HOURS = 18;
+const REACTION_TYPES = [
+  'bloating',
+  'bloating',
+  'bloating',
+  'bloating',
+  'bloating',
+  'nausea',
+] as const;
+const TYPE_SEED_OFFSET = 0.25;
 const MISSED_DAYS_AGO = [12, 27, 28, 44];
 
 function itemNamed(name: string): MealItem {
@@ -23,9 +32,10 @@ function itemNamed(name: string): MealItem {
   return itemOf(food);
 }
 
-/** Garlic bloats this person the next day, and a short night makes for a bad one. */
-function liveDay(date: DayKey, clock: Clock): Entry[] {
+/** Plants two links: bloating about 18 h after garlic, and more symptoms after a short night. */
+function generateDayEntries(date: DayKey, clock: Clock): Entry[] {
   const chance = seededChance(getSampleSeed(date));
+  const typeRandom = seededChance(getSampleSeed(date) + TYPE_SEED_OFFSET);
   const midnight = clock.atLocalTime(date, 0).epochMs;
   const entries: Entry[] = [];
   function log(hour: number, details: EntryDetails): void {
@@ -39,12 +49,14 @@ function liveDay(date: DayKey, clock: Clock): Entry[] {
     log(hour, { kind: 'meal', name, items: foods.map(itemNamed), source: 'manual' });
     if (foods.includes('garlic') && chance.happens(0.85)) {
       const onset = hour + chance.normal(GARLIC_DELAY_HOURS, 1.2);
-      log(onset, { kind: 'symptom', type: 'bloating', severity: chance.pick([5, 5, 6, 7]) });
+      const type = typeRandom.pick(REACTION_TYPES);
+      log(onset, { kind: 'symptom', type, severity: chance.pick([5, 5, 6, 7]) });
     }
   }
 
   const isTired = sampleBodyOn(date).sleepMinutes < SHORT_NIGHT_MINUTES;
-  for (const type of ['pain', 'gas', 'fatigue'] as const) {
+  const variableType = typeRandom.pick(['gas', 'bloating'] as const);
+  for (const type of ['pain', variableType, 'fatigue'] as const) {
     if (!chance.happens(isTired ? 0.7 : 0.1)) continue;
     log(chance.between(9, 21), { kind: 'symptom', type, severity: chance.pick([2, 3, 3, 4]) });
   }
@@ -69,7 +81,7 @@ export function sampleDiary(clock: Clock, dayCount: number): DiaryRecords {
   );
   const logged = new Set(days);
   const entries = days
-    .flatMap((day) => liveDay(day, clock))
+    .flatMap((day) => generateDayEntries(day, clock))
     .filter(({ at }) => at.epochMs <= now.epochMs && logged.has(calendarDateOf(at)));
   const unwell = new Set(ofKind(entries, 'symptom').map(({ at }) => calendarDateOf(at)));
   return { entries, noSymptomDays: days.filter((day) => day < today && !unwell.has(day)) };

@@ -33,7 +33,7 @@ test('check 5: garlic is listed with high confidence and bloating linked', async
   await phone.open({ ...PREMIUM, entries: createGarlicDiary() });
   await phone.tap('Insights');
   await expect(phone.control('Garlic High confidence')).toContainText(
-    'Bloating followed about 20 h later: 4 of 5 times, against 0 in 10 usually.'
+    'Bloating followed about 20 h later: 4 of 5 times, against none usually.'
   );
 });
 

@@ -13,13 +13,13 @@ const switches = { premium: 'premium' };
 
 test('triggers in the sample diary', async ({ phone }) => {
   await phone.openSample({ switches });
-  await phone.tap('Insights', 'No clear link');
-  await phone.text('Insights').first().scrollIntoViewIfNeeded();
+  await phone.tap('Insights');
+  await phone.sees('Likely triggers');
   await shoot(phone, 'triggers');
   await phone.tap('Garlic');
   await phone.sees(/h later ·/);
   await shoot(phone, 'trigger-detail');
-  await phone.tap('Back', 'Carrot');
+  await phone.tap('Back', 'No clear link', 'Carrot');
   await phone.sees('Each meal');
   await shoot(phone, 'trigger-detail-no-link');
 });

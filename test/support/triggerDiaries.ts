@@ -51,9 +51,12 @@ export function createGarlicDiary(foods: (string | MealItem)[] = ['garlic']): En
   return [...createLoggedDays(10), ...meals, ...createReactions(meals.slice(0, 4), 20)];
 }
 
+export function groupEntries(entries: Entry[]) {
+  return groupIntoDays({ entries, noSymptomDays: [] }, BASIS);
+}
+
 export function analyseEntries(entries: Entry[], now = getTime(400, 0)) {
-  const days = groupIntoDays({ entries, noSymptomDays: [] }, BASIS);
-  return runInSlices(analyseTriggers(days, at(now), 0));
+  return runInSlices(analyseTriggers(groupEntries(entries), at(now), 0));
 }
 
 export async function analyseFood(name: string, entries: Entry[], now?: string) {

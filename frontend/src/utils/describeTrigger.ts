@@ -49,6 +49,7 @@ export function describeRate(rate: number): string {
 /** "4 of 5 times, against 1 in 10 usually". */
 function describeCounts(counts: TriggerCounts): string {
   if (counts.baselineRate === null) return describeFollowed(counts);
+  if (counts.baselineRate === 0) return `${describeFollowed(counts)}, against none usually`;
   return `${describeFollowed(counts)}, against ${describeRate(counts.baselineRate)} usually`;
 }
 

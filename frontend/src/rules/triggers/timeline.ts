@@ -41,6 +41,11 @@ export function buildTimeline(days: DiaryDay[], now: Moment, dayStartHour: numbe
     offsetMinutes = entries[0]?.at.offsetMinutes ?? offsetMinutes;
     const epochMs = dayStartWallMs(day, dayStartHour) - offsetMinutes * millisecondsInMinute;
     const at = { epochMs, offsetMinutes };
+    const previous = periods.at(-1);
+    if (previous) {
+      // Eastward travel or a clock change starts a day early, and periods must not overlap.
+      previous.durationHours = Math.min(previous.durationHours, hoursBetween(previous.at, at));
+    }
     const elapsedHours = Math.max(0, hoursBetween(at, now));
     periods.push({ at, durationHours: Math.min(HOURS_PER_DAY, elapsedHours) });
   }

@@ -19,12 +19,16 @@ export function CandidateDetails({ candidate }: CandidateDetailsProps): ReactEle
   const stack = useStack();
   return (
     <>
-      <CandidateCard candidate={candidate} title={VERDICT_TITLES[candidate.verdict]} />
+      <CandidateCard
+        candidate={candidate}
+        title={VERDICT_TITLES[candidate.verdict]}
+        foods={[candidate]}
+      />
       <Notice message={explainVerdict(candidate)} />
       {candidate.alwaysWith.length > 0 && (
         <Section title="Always eaten with">
           <Text variant="note" color="secondary">
-            Eating them separately a few times will tell them apart.
+            They can be told apart once a few meals have one without the rest.
           </Text>
           {candidate.alwaysWith.map(({ ingredientId, name }) => (
             <ListRow

@@ -36,7 +36,7 @@ export function MealOutcomes({ candidate }: MealOutcomesProps): ReactElement {
         >
           <Text variant="control" color="secondary">
             {isCensored
-              ? 'Not counted: those hours are not logged yet'
+              ? 'Not counted: those hours are not logged'
               : `No ${linkedSymptoms} followed`}
           </Text>
         </MealEventRow>
@@ -46,7 +46,7 @@ export function MealOutcomes({ candidate }: MealOutcomesProps): ReactElement {
       <MealEventRow key={meal.id} meal={meal} emblem={ENTRY_EMBLEMS.symptom}>
         {symptoms.map(({ id, at, type, severity }) => (
           <Text key={id} variant="control">
-            {`${SYMPTOM_LABELS[type]} ${formatDelay(hoursBetween(meal.at, at))} later · ${severity} of 10`}
+            {`${SYMPTOM_LABELS[type]} ${formatDelay(hoursBetween(meal.at, at))} later · ${severity}/10`}
           </Text>
         ))}
       </MealEventRow>

@@ -14,7 +14,7 @@ export function explainVerdict(candidate: TriggerCandidate): string {
     return 'Symptoms come within a few hours, sooner than food passes through. That is common with reflux and lactose. It is a pattern, not a diagnosis.';
   }
   if (verdict === 'standsOut') {
-    return 'Symptoms follow it clearly more often than is usual for you. It is a pattern, not a diagnosis, so talk to a dietitian before giving it up for good.';
+    return 'Symptoms follow it clearly more often than is usual for you. It is a pattern, not a diagnosis, and is worth showing to your doctor or dietitian.';
   }
   if (verdict === 'leans') {
     return 'This could still be chance. A few more weeks of logging should settle it.';
@@ -23,7 +23,7 @@ export function explainVerdict(candidate: TriggerCandidate): string {
     return `You mostly eat it with ${inSentence(explainedBy)}, which accounts for these symptoms better.`;
   }
   if (counts.baselineRate === null) {
-    return 'You have it nearly every day, so there are no days without it to compare with.';
+    return 'Your diary has no days without it to compare with, so a link cannot be ruled in or out.';
   }
   return 'This is the closest match in your diary, and chance or another food can account for it.';
 }

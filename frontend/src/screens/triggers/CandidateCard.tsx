@@ -5,25 +5,28 @@ import { Text } from '@/components/base/Text';
 import { Icon } from '@/components/icons/Icon';
 import { IconTile } from '@/components/icons/IconTile';
 import { Column, Row } from '@/components/layout/Flex';
-import { CandidatePills } from '@/components/triggers/CandidatePills';
+import { ConfidencePill } from '@/components/triggers/ConfidencePill';
 import { VERDICT_EMBLEMS } from '@/components/triggers/emblems';
+import { QualifierPills } from '@/components/triggers/QualifierPills';
 import { RateComparison } from '@/components/triggers/RateComparison';
 import { useChallenges } from '@/hooks/useChallenges';
 import { useItemCautions } from '@/hooks/useFoods';
 import { statusOf } from '@/rules/reintroduction/status';
 import type { TriggerCandidate } from '@/types/triggers';
-import { describeTrigger, formatTriggerTitle } from '@/utils/describeTrigger';
+import { describeTrigger } from '@/utils/describeTrigger';
 
 interface CandidateCardProps {
   candidate: TriggerCandidate;
-  /** Defaults to the names of the candidate's foods. */
-  title?: string;
+  title: string;
+  /** The foods that the card stands for, whose cautions it shows. */
+  foods: Pick<TriggerCandidate, 'ingredientId'>[];
   onPress?(): void;
 }
 
 export function CandidateCard({
   candidate,
-  title = formatTriggerTitle(candidate),
+  title,
+  foods,
   onPress,
 }: CandidateCardProps): ReactElement {
   const challenges = useChallenges().data ?? [];
@@ -35,14 +38,17 @@ export function CandidateCard({
         <IconTile {...emblem} size={48} />
         <Column gap="xs" grow>
           <Text variant="section">{title}</Text>
-          <CandidatePills
-            candidate={candidate}
-            status={statusOf(candidate.ingredientId, challenges)}
-            cautions={[candidate, ...candidate.alwaysWith].flatMap(getCautions)}
-          />
+          <Row>
+            <ConfidencePill candidate={candidate} />
+          </Row>
         </Column>
         {onPress && <Icon name="chevron-forward" size={18} />}
       </Row>
+      <QualifierPills
+        status={statusOf(candidate.ingredientId, challenges)}
+        isGrouped={candidate.alwaysWith.length > 0}
+        cautions={foods.flatMap(getCautions)}
+      />
       <Text>{describeTrigger(candidate)}</Text>
       {candidate.counts.followedCount > 0 && (
         <RateComparison counts={candidate.counts} tone={emblem.tone} />

@@ -36,7 +36,7 @@ export function SummaryHero({ candidates }: SummaryHeroProps): ReactElement {
     <HeroCard
       icon="search-outline"
       title={countOf(triggerCount, 'likely trigger')}
-      subtitle={`${foods} checked against what is usual for you`}
+      subtitle={`${foods} checked against your usual pattern`}
     />
   );
 }

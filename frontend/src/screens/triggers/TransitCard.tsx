@@ -14,7 +14,7 @@ interface TransitCardProps {
 function describeSamples(transit: TransitProfile): string {
   const { sampleCount } = transit;
   if (isLearned(transit)) {
-    return `The usual time from a meal to a symptom, estimated from ${sampleCount} of your stronger symptoms.`;
+    return `Estimated from ${sampleCount} of your stronger symptoms, and the meals 6 to 48 h before them.`;
   }
   return `It takes ${MIN_TRANSIT_SAMPLES} symptoms rated ${MIN_TRANSIT_SEVERITY} or more, each 6 to 48 h after a logged meal. You have ${sampleCount || 'none'} so far.`;
 }

@@ -6,7 +6,7 @@ import { useStack } from '@/hooks/useStack';
 import { selectByVerdict } from '@/rules/triggers/grouping';
 import { WINDOW_DAYS } from '@/rules/triggers/limits';
 import type { TriggerAnalysis, TriggerCandidate } from '@/types/triggers';
-import { VERDICT_HEADINGS } from '@/utils/describeTrigger';
+import { formatTriggerTitle, VERDICT_HEADINGS } from '@/utils/describeTrigger';
 
 import { CandidateCard } from './CandidateCard';
 import { SummaryHero } from './SummaryHero';
@@ -33,6 +33,8 @@ export function TriggerResults({ analysis, loggedDayCount }: TriggerResultsProps
       <CandidateCard
         key={candidate.ingredientId}
         candidate={candidate}
+        title={formatTriggerTitle(candidate)}
+        foods={[candidate, ...candidate.alwaysWith]}
         onPress={() => openDetail(candidate)}
       />
     );
@@ -47,7 +49,7 @@ export function TriggerResults({ analysis, loggedDayCount }: TriggerResultsProps
       {leaning.length > 0 && (
         <Section title={VERDICT_HEADINGS.leans}>
           <Text variant="note" color="secondary">
-            This could still be chance, so there is no need to cut anything out.
+            This could still be chance. More logging will tell.
           </Text>
           {leaning.map(renderCard)}
         </Section>

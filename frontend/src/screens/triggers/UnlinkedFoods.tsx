@@ -14,8 +14,9 @@ interface UnlinkedFoodsProps {
   onSelect(candidate: TriggerCandidate): void;
 }
 
-function describeUnlinked({ exposures, explainedBy }: TriggerCandidate): string {
+function describeUnlinked({ exposures, explainedBy, counts }: TriggerCandidate): string {
   const meals = `In ${countOf(exposures, 'meal')}`;
+  if (counts.baselineRate === null) return `${meals}, with no days to compare`;
   return explainedBy ? `${meals}, mostly with ${inSentence(explainedBy)}` : meals;
 }
 

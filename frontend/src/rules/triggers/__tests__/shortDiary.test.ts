@@ -89,3 +89,9 @@ test('a single symptom links no food', async () => {
   const entries = [...createLoggedDays(30), ...meals, ...createReactions(meals.slice(0, 1), 2)];
   expect(await analyseFood('Garlic', entries)).toMatchObject({ verdict: 'noLink' });
 });
+
+test('a food eaten on most days does not stand out for a symptom that comes every day', async () => {
+  const symptoms = listDays(10).map((day) => symptom(getTime(day, 11)));
+  const entries = [...createMeals([1, 2, 3, 5, 6, 7, 9, 10], 9, ['oats']), ...symptoms];
+  expect(await findLikelyTriggers(entries)).toEqual([]);
+});
