@@ -1,12 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
-import { insertHealthSamples } from '@/services/database/healthRepository';
 import type { Ports } from '@/services/ports';
 import { openCore } from '@/store/core';
 
-import { sampleDiary } from './sample/diary';
-import { createHealthSamples } from './sample/healthSamples';
 import type { Scenario } from './scenarios';
+import { seedScenario } from './seedScenario';
 import { resetSwitches, SWITCHES_KEY } from './switches';
 
 async function uninstall(ports: Ports): Promise<void> {
@@ -21,15 +19,7 @@ async function uninstall(ports: Ports): Promise<void> {
 }
 
 export async function loadScenario(ports: Ports, scenario: Scenario): Promise<void> {
-  const { settings, sampleDays, healthSampleDays, entries = [], noSymptomDays = [] } = scenario;
   resetSwitches();
   await uninstall(ports);
-  const core = await openCore(ports);
-  if (settings) await core.settings.getState().change(settings);
-  if (sampleDays) await core.diary.addRecords(sampleDiary(ports.clock, sampleDays));
-  await core.diary.addRecords({ entries, noSymptomDays });
-  if (healthSampleDays) {
-    const samples = createHealthSamples(ports.clock, healthSampleDays);
-    await core.db.write(['health'], (sql) => insertHealthSamples(sql, samples));
-  }
+  await seedScenario(await openCore(ports), scenario);
 }

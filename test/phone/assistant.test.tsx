@@ -1,24 +1,15 @@
-import { act, fireEvent, render, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { DeviceEventEmitter, KeyboardAvoidingView, Platform, View } from 'react-native';
 
-import { openCore } from '@/store/core';
 import { createHttpApi } from '@tumwell/frontend/adapters/api';
-import { App } from '@tumwell/frontend/App';
 
 import { createPremiumPorts } from '../support/assistantApp';
-import { pressControls, WAIT_OPTIONS } from '../support/nativeControls';
-
-async function renderApp(portOverrides = {}) {
-  const ports = { ...createPremiumPorts(), ...portOverrides };
-  const core = await openCore(ports);
-  await core.settings.getState().change({ onboarded: true });
-  render(<App ports={ports} />);
-}
+import { expectText, pressControls, renderApp } from '../support/nativeApp';
 
 beforeEach(() => jest.useFakeTimers());
 
 test('the chat composer moves above the keyboard', async () => {
-  await renderApp();
+  await renderApp(createPremiumPorts());
   await pressControls('More', 'AI chat');
   const page = screen.UNSAFE_getByType(KeyboardAvoidingView).findByType(View).children[0];
   const layout = { x: 0, y: 0, width: 390, height: 844 };
@@ -38,10 +29,9 @@ test.each([
   ['More', 'AI chat'],
   ['More', 'Reports'],
 ])('without an API URL, %s > %s explains that there is no server', async (...controlNames) => {
-  await renderApp({ api: createHttpApi(undefined) });
+  await renderApp({ ...createPremiumPorts(), api: createHttpApi(undefined) });
 
   await pressControls(...controlNames);
 
-  const message = await screen.findByText(/built without a server address/, {}, WAIT_OPTIONS);
-  expect(message).toBeOnTheScreen();
+  await expectText(/built without a server address/);
 });
