@@ -7,10 +7,10 @@ import { defineSwitch } from '../switches';
 
 const server = defineSwitch('server', 'Server', SERVER_POSITIONS);
 
-/** The app's real client, aimed at the development server. Each call reads the switch anew. */
+/** The real HTTP client for the development server. Each request re-reads the `server` switch. */
 export function createDevApi(): Api {
   const url = devServerUrl();
   return new Proxy(createHttpApi(url), {
-    get: (_api, call: keyof Api) => createHttpApi(url && url + pathOf(server.get()))[call],
+    get: (_api, method: keyof Api) => createHttpApi(url && url + pathOf(server.get()))[method],
   });
 }

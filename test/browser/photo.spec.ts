@@ -16,6 +16,13 @@ function getMealPhoto({ page }: Phone) {
   return page.getByRole('img', { name: 'Photo of the meal' });
 }
 
+/** In a browser, expo-camera calls `onCameraReady` before its video element has a frame. */
+function waitForVideoFrame({ page }: Phone) {
+  return page.waitForFunction(
+    () => document.querySelector('video')?.readyState === HTMLMediaElement.HAVE_ENOUGH_DATA
+  );
+}
+
 /** Returns `jpeg` with an EXIF (APP1) segment that contains `text`. */
 function addExifSegment(jpeg: Buffer, text: string) {
   const payload = Buffer.from(`Exif\0\0${text}`);
@@ -37,7 +44,9 @@ test('a captured photo is analysed, edited and saved with its meal', async ({ ph
   await camera.showImage(SAMPLE_PLATES[0]!);
   await phone.open({ switches: { premium: 'premium' } });
 
-  await phone.tap('Log meal', 'Photo', 'Take the photo', 'Agree');
+  await phone.tap('Log meal', 'Photo');
+  await waitForVideoFrame(phone);
+  await phone.tap('Take the photo', 'Agree');
   await phone.field('Amount of Garlic').fill('9');
   await phone.tap('Remove Onion', 'Add to meal', 'Save meal');
   await phone.sees('Today’s log');
@@ -74,6 +83,16 @@ test('declining consent attaches the photo without uploading it', async ({ phone
   await phone.sees('Find the foods in this photo');
   await expect(getMealPhoto(phone)).toBeVisible();
   expect(requests).toHaveLength(0);
+});
+
+test('an invalid amount blocks the review with its error', async ({ phone }) => {
+  await phone.open(CONSENTING_USER);
+  await phone.tap('Log meal', 'Photo', 'Recent photo 1');
+
+  await phone.field('Amount of Garlic').fill('lots');
+  await phone.tap('Add to meal');
+
+  await phone.sees('Check the foods', 'Enter an amount from');
 });
 
 for (const { server, message } of SERVER_FAILURES) {

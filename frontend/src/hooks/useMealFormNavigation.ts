@@ -13,7 +13,10 @@ interface MealFormNavigation {
 export function useMealFormNavigation(): MealFormNavigation {
   const stack = useStack();
   return {
-    addToMeal: (addition, at) => stack.popTo('MealForm', { addition, at }, { merge: true }),
+    addToMeal(addition, at) {
+      // The second tap of a double tap arrives after this screen has lost focus.
+      if (stack.isFocused()) stack.popTo('MealForm', { addition, at }, { merge: true });
+    },
     openFoodSearch: () => stack.popTo('MealForm', { search: { text: '' } }, { merge: true }),
   };
 }

@@ -15,6 +15,7 @@ import { usePhotoSource } from '@/screens/mealPhoto/usePhotoSource';
 import { ConsentSheet } from '@/screens/sharing/ConsentSheet';
 
 import { AnalysisReview } from './AnalysisReview';
+import { useLastDefined } from './useLastDefined';
 
 export function PhotoReviewScreen({
   route,
@@ -23,7 +24,9 @@ export function PhotoReviewScreen({
   const stack = useStack();
   const { removeJob } = useJobActions();
   const { openFoodSearch } = useMealFormNavigation();
-  const job = useJob({ kind: 'photo', photoUri });
+  const queuedJob = useJob({ kind: 'photo', photoUri });
+  // The job is removed as the screen closes, and its content must stay for the exit transition.
+  const job = useLastDefined(queuedJob);
   const status = useJobStatus(job);
   const source = usePhotoSource(photoUri);
 
@@ -80,7 +83,9 @@ export function PhotoReviewScreen({
           are found will be on Today for you to check.
         </Text>
       )}
-      {status === 'needsConsent' && <ConsentSheet purpose="photo" onAnswer={handleConsentAnswer} />}
+      {queuedJob && status === 'needsConsent' && (
+        <ConsentSheet purpose="photo" onAnswer={handleConsentAnswer} />
+      )}
     </Page>
   );
 }
