@@ -2,7 +2,14 @@ import type { MealAddition, MealItem } from '@/types/entries';
 import type { Condition } from '@/types/settings';
 import { FODMAP_GROUPS, type FodmapGroup, type FodmapLevel } from '@tumwell/common/fodmap';
 import { getFoodLevel } from '@tumwell/common/foods/level';
-import type { Dish, FindFood, Food, FoodTag, SearchResult } from '@tumwell/common/foods/types';
+import {
+  type Dish,
+  type FindFood,
+  type Food,
+  FOOD_TAGS,
+  type FoodTag,
+  type SearchResult,
+} from '@tumwell/common/foods/types';
 
 import { cautionsFor } from './cautions';
 import { itemOf, itemsOfDish, mealLevel } from './mealItems';
@@ -31,7 +38,11 @@ export function rateResult(result: SearchResult, findFood: FindFood, grams?: num
   }
   const items = itemsOfDish(result.dish, findFood);
   const tags = result.dish.ingredients.flatMap(({ foodId }) => findFood(foodId)?.tags ?? []);
-  return { level: mealLevel(items), groups: listActiveGroups(items), tags: [...new Set(tags)] };
+  return {
+    level: mealLevel(items),
+    groups: listActiveGroups(items),
+    tags: FOOD_TAGS.filter((tag) => tags.includes(tag)),
+  };
 }
 
 export function filterResults(

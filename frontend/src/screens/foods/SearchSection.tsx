@@ -52,6 +52,7 @@ export const SearchSection = memo(function SearchSection({
       <FoodList
         ref={listRef}
         results={results}
+        rowVariant="compact"
         header={<FilterBar filter={filter} onChangeFilter={onChangeFilter} />}
         emptyState={emptyState}
       />
