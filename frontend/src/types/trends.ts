@@ -11,7 +11,7 @@ export type TimeOfDay = (typeof TIMES_OF_DAY)[number];
 export const STOOL_FORMS = ['hard', 'formed', 'loose'] as const;
 export type StoolForm = (typeof STOOL_FORMS)[number];
 
-export interface SymptomTally {
+interface SymptomTally {
   type: SymptomType;
   count: number;
   days: number;

@@ -4,7 +4,7 @@ import { BarChart } from 'react-native-gifted-charts';
 import { ChartFrame } from './ChartFrame';
 import type { ChartPoint, ChartProps } from './types';
 
-export interface ChartColumn extends ChartPoint {
+interface ChartColumn extends ChartPoint {
   /** Drawn paler, so that the others stand out. */
   faint?: boolean;
 }

@@ -11,17 +11,17 @@ interface Run extends DayRange {
   count: number;
 }
 
-export const SHORTEST_RUN = 3;
-/** A longer pause, in days, ends a run. Hard stools come days apart, and loose ones do not. */
-export const LONGEST_PAUSE: Record<StoolForm, number> = { hard: 4, formed: 0, loose: 1 };
+export const MIN_RUN_LENGTH = 3;
+/** A longer interval ends a run. Hard stools are typically days apart, and loose ones are not. */
+const MAX_INTERVAL_DAYS: Record<StoolForm, number> = { hard: 4, formed: 0, loose: 1 };
 
-export function findStoolRuns(days: DiaryDay[]): PatternAlert[] {
+function splitIntoRuns(days: DiaryDay[]): Run[] {
   const runs: Run[] = [];
   for (const { day, entries } of days) {
     for (const { bristol } of ofKind(entries, 'stool')) {
       const form = stoolForm(bristol);
       const run = runs.at(-1);
-      if (run?.form === form && daysBetween(run.to, day) <= LONGEST_PAUSE[form]) {
+      if (run?.form === form && daysBetween(run.to, day) <= MAX_INTERVAL_DAYS[form]) {
         run.to = day;
         run.count += 1;
       } else {
@@ -29,7 +29,11 @@ export function findStoolRuns(days: DiaryDay[]): PatternAlert[] {
       }
     }
   }
-  return runs.flatMap(({ form, ...run }) =>
-    form !== 'formed' && run.count >= SHORTEST_RUN ? { kind: `${form}Run` as const, ...run } : []
-  );
+  return runs;
+}
+
+export function findStoolRuns(days: DiaryDay[]): PatternAlert[] {
+  return splitIntoRuns(days)
+    .filter((run) => run.form !== 'formed' && run.count >= MIN_RUN_LENGTH)
+    .map(({ form, ...run }) => ({ kind: form === 'hard' ? 'hardRun' : 'looseRun', ...run }));
 }

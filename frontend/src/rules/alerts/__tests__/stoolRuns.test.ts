@@ -42,3 +42,8 @@ test('an interval of five days ends a hard run', () => {
 test('a long run is one alert', () => {
   expect(findRuns({ 1: 6, 2: 6, 3: 6, 4: 7, 5: 7, 6: 7 })).toMatchObject([{ count: 6 }]);
 });
+
+test('three formed stools on one day are not a run', () => {
+  const entries = ['08:00', '12:00', '18:00'].map((time) => stool(`2027-01-01T${time}`, 4));
+  expect(findStoolRuns(buildDiaryDays(entries))).toEqual([]);
+});

@@ -1,4 +1,4 @@
-import { SHORTEST_RUN } from '@/rules/alerts/stoolRuns';
+import { MIN_RUN_LENGTH } from '@/rules/alerts/stoolRuns';
 import { MIN_LOAD_FACTOR, MIN_LOAD_INCREASE } from '@/rules/alerts/worseningWeeks';
 import { ALERT_KINDS, type AlertKind, type PatternAlert } from '@/types/alerts';
 import type { CareReport } from '@/types/report';
@@ -27,9 +27,12 @@ const ALERT_LABELS: Record<AlertKind, AlertLabel> = {
   mucus: { name: 'Mucus in stool' },
   looseRun: {
     name: 'Runs of loose stools',
-    rule: `${SHORTEST_RUN} or more of type 6 or 7 in a row`,
+    rule: `${MIN_RUN_LENGTH} or more of type 6 or 7 in a row`,
   },
-  hardRun: { name: 'Runs of hard stools', rule: `${SHORTEST_RUN} or more of type 1 or 2 in a row` },
+  hardRun: {
+    name: 'Runs of hard stools',
+    rule: `${MIN_RUN_LENGTH} or more of type 1 or 2 in a row`,
+  },
   nightSymptom: { name: 'Symptoms in the night', rule: 'From 00:00 to 06:00' },
   worseningWeek: {
     name: 'Worsening weeks',
