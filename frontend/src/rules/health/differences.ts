@@ -14,7 +14,7 @@ const MIN_T_STATISTIC = 2.5;
 const MAX_DIFFERENCES = 3;
 
 /** `lower` and `higher` are the fractions of each group's days on which `type` was logged. */
-export type Difference<Type> = { type: Type } & Record<LinkSide, number>;
+type Difference<Type> = { type: Type } & Record<LinkSide, number>;
 
 function getGap({ lower, higher }: Difference<unknown>): number {
   return Math.abs(lower - higher);
