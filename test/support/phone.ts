@@ -45,11 +45,10 @@ export class Phone {
 
   /** Taps each control in turn: the first of that name, in the open sheet if there is one. */
   async tap(...names: (string | RegExp)[]) {
+    // One selector, so that each retry re-resolves the scope while a modal opens or closes.
+    const scope = this.page.locator('body, [aria-modal="true"]').last();
     for (const name of names) {
-      const sheet = this.page.locator('[aria-modal="true"]').last();
-      await this.control(name, (await sheet.count()) ? sheet : this.page)
-        .first()
-        .click();
+      await this.control(name, scope).first().click();
       this.taps += 1;
     }
   }

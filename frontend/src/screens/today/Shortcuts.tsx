@@ -21,7 +21,7 @@ interface ShortcutsProps {
   day: DiaryDay;
 }
 
-const MEALS_OFFERED = 4;
+const MAX_SUGGESTED_MEALS = 4;
 
 /** What can be logged in a single tap. */
 export function Shortcuts({ day }: ShortcutsProps): ReactElement {
@@ -29,21 +29,26 @@ export function Shortcuts({ day }: ShortcutsProps): ReactElement {
   const { volumeUnit } = useSettings();
   const { logNow } = useDiaryActions();
   const { findFood } = useFoods();
-  const [meals, hour] = [useLatest('meal'), useHour()];
-  const offered = useMemo(() => usualMeals(meals, hour).slice(0, MEALS_OFFERED), [meals, hour]);
+  const meals = useLatest('meal');
+  const hour = useHour();
+  const suggestedMeals = useMemo(
+    () => usualMeals(meals, hour).slice(0, MAX_SUGGESTED_MEALS),
+    [meals, hour]
+  );
   const ml = toMl(GLASS[volumeUnit], volumeUnit);
-  const glass = formatVolume(ml, volumeUnit);
+  const volumeLabel = formatVolume(ml, volumeUnit);
 
   return (
-    <Rail>
+    // The key resets the scroll offset each hour, when the meals are re-ranked.
+    <Rail key={`${day.day} ${hour}`}>
       <Chip
         icon="add"
-        label={glass}
-        aria-label={`Add ${glass} of water`}
+        label={volumeLabel}
+        aria-label={`Add ${volumeLabel} of water`}
         onPress={() => logNow({ kind: 'water', ml })}
       />
       <NoSymptomsChip day={day} />
-      {offered.map(({ name, items }) => (
+      {suggestedMeals.map(({ name, items }) => (
         <Chip
           key={name}
           icon="repeat"
