@@ -36,7 +36,7 @@ const PREMIUM_WRITES: WriteActions = {
   'start the program': (phone) => phone.tap('More', 'Six-week program', 'Start the program'),
   'start a challenge': (phone) => phone.tap('More', 'Reintroduction', 'Milk', 'Start and log'),
   'send a chat message': async (phone) => {
-    await phone.tap('More', 'Chat');
+    await phone.tap('More', 'AI chat');
     await phone.field('Your question').fill('Why the bloating?');
     await phone.tap('Send');
   },
