@@ -25,6 +25,8 @@ module.exports = {
   projects: [
     {
       displayName: 'node',
+      // Global lookups are slow in Jest's sandbox, and the statistical tests make millions.
+      sandboxInjectedGlobals: ['Math'],
       testMatch: ['**/*.test.ts'],
       transform: {
         '\\.tsx?$': ['@swc/jest', { jsc: { parser: { syntax: 'typescript' }, target: 'es2022' } }],

@@ -33,7 +33,7 @@ test('check 5: garlic is listed with high confidence and bloating linked', async
   await phone.open({ ...PREMIUM, entries: createGarlicDiary() });
   await phone.tap('Insights');
   await expect(phone.control('Garlic High confidence')).toContainText(
-    'Bloating followed about 20 h later: 4 of 5 times, against none usually.'
+    'Bloating followed about 20 h later: 4 of 5 times, and hardly ever otherwise.'
   );
 });
 
@@ -71,6 +71,26 @@ test('"Test it" opens the challenge plan for the ingredient', async ({ phone, pa
   await phone.open({ ...PREMIUM, entries: createGarlicDiary() });
   await phone.tap('Insights', 'Garlic High confidence', 'Test it');
   await expect(page.locator('[aria-modal="true"]').last()).toContainText('Garlic');
+});
+
+test('a gluten food has no "Test it" with coeliac disease', async ({ phone }) => {
+  const entries = createGarlicDiary(['wheat bread']);
+  await phone.open({ ...PREMIUM, entries, settings: { conditions: ['coeliac'] } });
+  await phone.tap('Insights', 'Wheat bread High confidence');
+  await phone.sees('No test for this food');
+  await expect(phone.control('Test it')).toHaveCount(0);
+});
+
+test('a challenge that is not tolerated marks the candidate as confirmed', async ({ phone }) => {
+  await phone.open({ ...PREMIUM, entries: createGarlicDiary() });
+  await phone.tap('Insights', 'Garlic High confidence', 'Test it');
+  await phone.sees('Your three-day plan');
+  await phone.tap('Start and log day 1');
+  await phone.doesNotSee('Your three-day plan');
+  await phone.tap('Back', 'Back', 'Today');
+  await phone.returnAt(getTime(11, 18));
+  await phone.tap('Log symptom', 'Bloating', /^(Severity )?7/, 'Save symptom', 'Insights');
+  await phone.sees('Confirmed by a challenge');
 });
 
 test('expiry locks an open detail page', async ({ phone }) => {

@@ -40,17 +40,13 @@ export function describeFollowed({ followedCount, observedCount }: TriggerCounts
   return `${followedCount} of ${countOf(observedCount, 'time')}`;
 }
 
-/** "1 in 10". `rate` is from 0 to 1. */
-export function describeRate(rate: number): string {
-  const tenths = Math.round(rate * 10);
-  return tenths === 0 && rate > 0 ? 'under 1 in 10' : `${tenths} in 10`;
-}
-
 /** "4 of 5 times, against 1 in 10 usually". */
 function describeCounts(counts: TriggerCounts): string {
-  if (counts.baselineRate === null) return describeFollowed(counts);
-  if (counts.baselineRate === 0) return `${describeFollowed(counts)}, against none usually`;
-  return `${describeFollowed(counts)}, against ${describeRate(counts.baselineRate)} usually`;
+  const followed = describeFollowed(counts);
+  if (counts.baselineRate === null) return followed;
+  const tenths = Math.round(counts.baselineRate * 10);
+  if (tenths === 0) return `${followed}, and hardly ever otherwise`;
+  return `${followed}, against ${tenths} in 10 usually`;
 }
 
 /** "Bloating and gas". */
