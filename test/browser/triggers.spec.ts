@@ -33,7 +33,7 @@ test('check 5: garlic is listed with high confidence and bloating linked', async
   await phone.open({ ...PREMIUM, entries: createGarlicDiary() });
   await phone.tap('Insights');
   await expect(phone.control('Garlic High confidence')).toContainText(
-    'Bloating followed about 20 h later: 4 of 5 times, and hardly ever otherwise.'
+    'Bloating followed about 20 h later: 4 of 5 times, and not at those hours otherwise.'
   );
 });
 
@@ -89,7 +89,9 @@ test('a challenge that is not tolerated marks the candidate as confirmed', async
   await phone.doesNotSee('Your three-day plan');
   await phone.tap('Back', 'Back', 'Today');
   await phone.returnAt(getTime(11, 18));
-  await phone.tap('Log symptom', 'Bloating', /^(Severity )?7/, 'Save symptom', 'Insights');
+  await phone.tap('Log symptom', 'Bloating', 'Severity 7', 'Save symptom', 'Got it');
+  await phone.doesNotSee('View the challenge');
+  await phone.tap('Insights');
   await phone.sees('Confirmed by a challenge');
 });
 
@@ -115,6 +117,6 @@ test('saving a fifth strong symptom updates the transit time in Insights', async
   await phone.open({ ...PREMIUM, entries: createGarlicDiary(), now: getTime(10, 15) });
   await phone.tap('Insights');
   await phone.sees('Not learned yet');
-  await phone.tap('Today', 'Log symptom', 'Bloating', /^(Severity )?6/, 'Save symptom', 'Insights');
+  await phone.tap('Today', 'Log symptom', 'Bloating', 'Severity 6', 'Save symptom', 'Insights');
   await phone.sees('About 20 h, with a range of 8 to 32 h');
 });

@@ -44,6 +44,7 @@ export function describeFollowed({ followedCount, observedCount }: TriggerCounts
 function describeCounts(counts: TriggerCounts): string {
   const followed = describeFollowed(counts);
   if (counts.baselineRate === null) return followed;
+  if (counts.baselineRate === 0) return `${followed}, and not at those hours otherwise`;
   const tenths = Math.round(counts.baselineRate * 10);
   if (tenths === 0) return `${followed}, and hardly ever otherwise`;
   return `${followed}, against ${tenths} in 10 usually`;
@@ -63,7 +64,7 @@ export function describeTrigger(candidate: TriggerCandidate): string {
 }
 
 /** "8 to 32 h". */
-export function describeTransitRange({ lowHours, highHours }: TransitProfile): string {
+function describeTransitRange({ lowHours, highHours }: TransitProfile): string {
   return `${Math.round(lowHours)} to ${formatDelay(highHours)}`;
 }
 

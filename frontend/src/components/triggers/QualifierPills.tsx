@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { Pill } from '@/components/base/Pill';
 import { CautionPills } from '@/components/food/CautionPills';
-import { Row } from '@/components/layout/Flex';
 import type { IngredientStatus } from '@/types/program';
 import type { FoodTag } from '@tumwell/common/foods/types';
 
@@ -12,14 +11,9 @@ interface QualifierPillsProps {
   cautions: FoodTag[];
 }
 
-export function QualifierPills({
-  status,
-  isGrouped,
-  cautions,
-}: QualifierPillsProps): ReactElement | null {
-  if (status === 'suspected' && !isGrouped && cautions.length === 0) return null;
+export function QualifierPills({ status, isGrouped, cautions }: QualifierPillsProps): ReactElement {
   return (
-    <Row wrap gap="xs">
+    <>
       {status === 'confirmed' && (
         <Pill label="Confirmed by a challenge" tone="red" icon="flask-outline" />
       )}
@@ -28,6 +22,6 @@ export function QualifierPills({
       )}
       {isGrouped && <Pill label="Can’t be told apart yet" />}
       <CautionPills tags={cautions} />
-    </Row>
+    </>
   );
 }

@@ -38,17 +38,17 @@ export function CandidateCard({
         <IconTile {...emblem} size={48} />
         <Column gap="xs" grow>
           <Text variant="section">{title}</Text>
-          <Row>
+          <Row wrap gap="xs">
             <ConfidencePill candidate={candidate} />
+            <QualifierPills
+              status={statusOf(candidate.ingredientId, challenges)}
+              isGrouped={candidate.alwaysWith.length > 0}
+              cautions={foods.flatMap(getCautions)}
+            />
           </Row>
         </Column>
         {onPress && <Icon name="chevron-forward" size={18} />}
       </Row>
-      <QualifierPills
-        status={statusOf(candidate.ingredientId, challenges)}
-        isGrouped={candidate.alwaysWith.length > 0}
-        cautions={foods.flatMap(getCautions)}
-      />
       <Text>{describeTrigger(candidate)}</Text>
       {candidate.counts.followedCount > 0 && (
         <RateComparison counts={candidate.counts} tone={emblem.tone} />
