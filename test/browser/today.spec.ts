@@ -148,3 +148,12 @@ test.describe('after flying from Auckland to Kathmandu', () => {
     await phone.sees('04:00 · Oats');
   });
 });
+
+test('undoing a back-dated entry removes it from a day that was never opened', async ({
+  phone,
+}) => {
+  await phone.open();
+  await phone.tap('Log water', 'Other time', 'Earlier', 'Monday 4 Jan', 'Done', 'Save water');
+  await phone.tap('Undo', 'History', 'Monday 4 Jan, nothing logged');
+  await phone.sees('Nothing logged on this day');
+});

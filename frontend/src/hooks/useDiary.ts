@@ -11,9 +11,13 @@ import { useToday } from './useToday';
 
 const NONE: never[] = [];
 
+export function getDayQueryKey(day: DayKey): unknown[] {
+  return ['day', day];
+}
+
 export function useDay(day: DayKey): UseQueryResult<DiaryDay> {
   return useStored({
-    key: ['day', day],
+    key: getDayQueryKey(day),
     topics: ['diary'],
     read: ({ diary }) => diary.readDay(day),
   });

@@ -1,66 +1,75 @@
 import { useMemo } from 'react';
 
 import { SAVE_FAILED } from '@/config/messages';
-import type { Core } from '@/store/core';
+import type { Runtime } from '@/store/runtime';
 import type { Entry, EntryDetails, Supplement } from '@/types/entries';
 import type { DayKey } from '@/types/time';
 import { describeEntry } from '@/utils/describeEntry';
 import { feelSuccess } from '@/utils/haptics';
 
+import { getDayQueryKey } from './useDiary';
 import { useRuntime } from './useRuntime';
 
-/** Each change is confirmed in a snackbar that can undo it. */
+/** Each successful action shows a snackbar with Undo. */
 interface DiaryActions {
-  /** Rejects when it fails, so that the form can stay open and say so. */
-  save(entry: Entry, replaced?: Entry): Promise<void>;
-  /** Rejects when it fails. */
-  remove(entry: Entry): Promise<void>;
+  /** Rejects when the write fails, so that the form can stay open and show the error. */
+  saveEntry(entry: Entry, previousEntry?: Entry): Promise<void>;
+  /** Rejects when the write fails. */
+  removeEntry(entry: Entry): Promise<void>;
   logNow(details: EntryDetails): void;
   setReminder(supplement: Supplement, reminderTime: string | undefined): void;
-  markNoSymptoms(day: DayKey, marked: boolean): void;
+  markNoSymptoms(day: DayKey, isMarked: boolean): void;
 }
 
-function diaryActions({ diary, snacks, settings, ports }: Core): DiaryActions {
+function createDiaryActions({ diary, snacks, settings, ports, queries }: Runtime): DiaryActions {
   const { show } = snacks.getState();
-  const orSayItFailed = (change: Promise<void>): void =>
-    void change.catch(() => show({ message: SAVE_FAILED }));
-  const titleOf = (entry: Entry): string =>
-    entry.kind === 'stool'
-      ? 'Stool'
-      : describeEntry(entry, settings.getState().settings.volumeUnit).title;
 
-  function confirm(message: string, undo: () => Promise<void>): void {
+  function reportFailure(write: Promise<unknown>): void {
+    write.catch(() => show({ message: SAVE_FAILED }));
+  }
+
+  function confirmWrite(message: string, undoWrite: () => Promise<unknown>): void {
     feelSuccess();
-    show({ message, action: { label: 'Undo', run: () => orSayItFailed(undo()) } });
+    show({ message, action: { label: 'Undo', run: () => reportFailure(undoWrite()) } });
   }
 
-  async function save(entry: Entry, replaced?: Entry): Promise<void> {
-    await diary.save(entry);
-    if (replaced) confirm(`${titleOf(entry)} updated`, () => diary.save(replaced));
-    else confirm(`${titleOf(entry)} logged`, () => diary.remove(entry));
+  function getTitle(entry: Entry): string {
+    if (entry.kind === 'stool') return 'Stool';
+    return describeEntry(entry, settings.getState().settings.volumeUnit).title;
   }
 
-  async function markNoSymptoms(day: DayKey, marked: boolean): Promise<void> {
-    await diary.markNoSymptoms(day, marked);
-    const message = marked ? 'Marked as symptom-free' : 'No longer marked as symptom-free';
-    confirm(message, () => diary.markNoSymptoms(day, !marked));
+  async function saveEntry(entry: Entry, previousEntry?: Entry): Promise<void> {
+    const savedDays = await diary.save(entry);
+    // Renders the committed score before the refetch. `setQueryData` would also create a query,
+    // which would have no topics and so never be invalidated.
+    for (const day of savedDays) queries.setQueriesData({ queryKey: getDayQueryKey(day.day) }, day);
+    if (previousEntry) confirmWrite(`${getTitle(entry)} updated`, () => diary.save(previousEntry));
+    else confirmWrite(`${getTitle(entry)} logged`, () => diary.remove(entry));
+  }
+
+  async function removeEntry(entry: Entry): Promise<void> {
+    await diary.remove(entry);
+    confirmWrite(`${getTitle(entry)} deleted`, () => diary.save(entry));
+  }
+
+  async function markNoSymptoms(day: DayKey, isMarked: boolean): Promise<void> {
+    await diary.markNoSymptoms(day, isMarked);
+    const message = isMarked ? 'Marked as symptom-free' : 'No longer marked as symptom-free';
+    confirmWrite(message, () => diary.markNoSymptoms(day, !isMarked));
   }
 
   return {
-    save,
-    async remove(entry) {
-      await diary.remove(entry);
-      confirm(`${titleOf(entry)} deleted`, () => diary.save(entry));
-    },
+    saveEntry,
+    removeEntry,
     logNow: (details) =>
-      orSayItFailed(save({ ...details, id: ports.newId(), at: ports.clock.now() })),
+      reportFailure(saveEntry({ ...details, id: ports.newId(), at: ports.clock.now() })),
     setReminder: (supplement, reminderTime) =>
-      orSayItFailed(save({ ...supplement, reminderTime }, supplement)),
-    markNoSymptoms: (day, marked) => orSayItFailed(markNoSymptoms(day, marked)),
+      reportFailure(saveEntry({ ...supplement, reminderTime }, supplement)),
+    markNoSymptoms: (day, isMarked) => reportFailure(markNoSymptoms(day, isMarked)),
   };
 }
 
 export function useDiaryActions(): DiaryActions {
   const runtime = useRuntime();
-  return useMemo(() => diaryActions(runtime), [runtime]);
+  return useMemo(() => createDiaryActions(runtime), [runtime]);
 }

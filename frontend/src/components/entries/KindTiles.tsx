@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Text } from '@/components/base/Text';
@@ -16,7 +16,10 @@ interface KindTilesProps {
   onPress(kind: EntryKind): void;
 }
 
-export function KindTiles({ size = 'small', onPress }: KindTilesProps): ReactElement {
+export const KindTiles = memo(function KindTiles({
+  size = 'small',
+  onPress,
+}: KindTilesProps): ReactElement {
   const isNarrow = useIsNarrow();
   const isSingleRow = size === 'small' && !isNarrow;
   return (
@@ -40,7 +43,7 @@ export function KindTiles({ size = 'small', onPress }: KindTilesProps): ReactEle
       ))}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', marginHorizontal: -space.xs },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { FigureTiles } from '@/components/base/FigureTiles';
 import { Section } from '@/components/layout/Section';
@@ -14,7 +14,11 @@ const METRIC_ROWS: HealthMetric[][] = [
   ['hr', 'hrv'],
 ];
 
-export function DayMeasures({ day }: { day: DayKey }): ReactElement | null {
+export const DayMeasures = memo(function DayMeasures({
+  day,
+}: {
+  day: DayKey;
+}): ReactElement | null {
   const stack = useStack();
   const healthDay = useHealthDay(day);
   const isExerciseDenied = useHealthState((state) => state.outcomes.exercise === 'denied');
@@ -37,4 +41,4 @@ export function DayMeasures({ day }: { day: DayKey }): ReactElement | null {
       )}
     </Section>
   );
-}
+});

@@ -71,7 +71,7 @@ export function useEntryForm<Values extends FieldValues>({
     const entry: Entry = { ...details, id: original?.id ?? ports.newId(), at: time.resolve() };
     const flag = redFlagOf(entry);
     await finish(
-      () => actions.save(entry, original),
+      () => actions.saveEntry(entry, original),
       () => (flag ? stack.replace('CareAdvice', { flag }) : stack.goBack())
     );
   }
@@ -82,7 +82,7 @@ export function useEntryForm<Values extends FieldValues>({
     hasFailed,
     isFinishing: () => finishing.current,
     save: () => void form.handleSubmit(saveDetails)(),
-    remove: () => original && void finish(() => actions.remove(original), stack.goBack),
+    remove: () => original && void finish(() => actions.removeEntry(original), stack.goBack),
   };
   return { form, editor };
 }

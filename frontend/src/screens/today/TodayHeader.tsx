@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { BrandFill } from '@/components/base/BrandFill';
@@ -8,30 +8,32 @@ import { Icon } from '@/components/icons/Icon';
 import { Row } from '@/components/layout/Flex';
 import { useIsNarrow } from '@/components/layout/useIsNarrow';
 import { useStreak } from '@/hooks/useDiary';
+import { useStack } from '@/hooks/useStack';
 import { useHour, useToday } from '@/hooks/useToday';
 import { radius, space, useTheme } from '@/theme';
 import { countOf, formatDay } from '@/utils/format';
 
-interface TodayHeaderProps {
-  onOpenHistory(): void;
-}
-
-function greetingAt(hour: number): string {
+function getGreeting(hour: number): string {
   if (hour < 4 || hour >= 18) return 'Good evening';
   return hour < 12 ? 'Good morning' : 'Good afternoon';
 }
 
-export function TodayHeader({ onOpenHistory }: TodayHeaderProps): ReactElement {
+export const TodayHeader = memo(function TodayHeader(): ReactElement {
   const { colors } = useTheme();
+  const stack = useStack();
   const today = useToday();
   const hour = useHour();
   const streak = useStreak();
   const isNarrow = useIsNarrow();
   return (
     <Row spread>
-      <Touchable onPress={onOpenHistory} accessibilityHint="Opens the calendar" style={styles.date}>
+      <Touchable
+        onPress={() => stack.navigate('History')}
+        accessibilityHint="Opens the calendar"
+        style={styles.date}
+      >
         <Text variant="note" color="secondary">
-          {greetingAt(hour)}
+          {getGreeting(hour)}
         </Text>
         <Row gap="xs">
           <Text variant="headline">{formatDay(today, isNarrow ? 'weekday' : 'long')}</Text>
@@ -53,7 +55,7 @@ export function TodayHeader({ onOpenHistory }: TodayHeaderProps): ReactElement {
       )}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({
   date: { flexShrink: 1 },

@@ -3,12 +3,10 @@ import type { ReactElement } from 'react';
 import { BlankSlate } from '@/components/base/BlankSlate';
 import { Button } from '@/components/base/Button';
 import { Loaded } from '@/components/base/Loaded';
-import { Notice } from '@/components/base/Notice';
 import { ENTRY_EMBLEMS } from '@/components/entries/emblems';
 import { KindTiles } from '@/components/entries/KindTiles';
 import { Section } from '@/components/layout/Section';
 import { TabPage } from '@/components/layout/TabPage';
-import { quoteFor } from '@/config/quotes';
 import { useDay } from '@/hooks/useDiary';
 import { useHealthRefresh } from '@/hooks/useHealthRefresh';
 import { useOpenEntryForm } from '@/hooks/useOpenEntryForm';
@@ -16,16 +14,14 @@ import { useStack } from '@/hooks/useStack';
 import { useToday } from '@/hooks/useToday';
 import { isLogged } from '@/rules/diaryDays';
 import { DayMeasures } from '@/screens/body/DayMeasures';
-import { HealthLinkNotice } from '@/screens/body/HealthLinkNotice';
 import { DayEntries } from '@/screens/day/DayEntries';
 import { DayScore } from '@/screens/day/DayScore';
-import { WaitingJobs } from '@/screens/jobs/WaitingJobs';
-import { ChallengeNotice } from '@/screens/reintroduction/ChallengeNotice';
 
 import { Shortcuts } from './Shortcuts';
 import { TodayHeader } from './TodayHeader';
-import { YesterdayQuestion } from './YesterdayQuestion';
+import { TodayNotices } from './TodayNotices';
 
+/** Re-renders on every save, so the children that do not depend on `day` are memoised. */
 export function TodayScreen(): ReactElement {
   const stack = useStack();
   const today = useToday();
@@ -36,18 +32,14 @@ export function TodayScreen(): ReactElement {
 
   return (
     <TabPage refreshControl={refreshControl}>
-      <TodayHeader onOpenHistory={openHistory} />
+      <TodayHeader />
       <Loaded query={query}>
         {(day) => (
           <>
             <DayScore day={day} />
             <KindTiles onPress={add} />
             <Shortcuts day={day} />
-            <Notice icon="sunny-outline" message={quoteFor(today)} />
-            <YesterdayQuestion />
-            <ChallengeNotice />
-            <HealthLinkNotice />
-            <WaitingJobs />
+            <TodayNotices />
             <Section title="Today’s log" action={{ label: 'History', onPress: openHistory }}>
               <DayEntries day={day} />
               {!isLogged(day) && (

@@ -18,70 +18,73 @@ import {
   selectLoggedDays,
 } from '@/services/database/scoreRepository';
 import type { Sql } from '@/services/ports/sql';
-import type { DiaryRecords, ScoringBasis } from '@/types/diary';
+import type { DiaryDay, DiaryRecords, ScoringBasis } from '@/types/diary';
 import type { Entry, Supplement } from '@/types/entries';
 import type { DayKey, DayRange, Moment } from '@/types/time';
 
-// Each change here rescores the days it touches in the caller's transaction, so no score goes stale.
+// Each write rescores its days in the caller's transaction, so a stored score is never stale.
 
 const DAYS_PER_READ = 60;
 
-/** Few, short ranges that hold all these days, so that a long diary is never in memory at once. */
-function rangesHolding(days: DayKey[]): DayRange[] {
+/** Covers `days` with ranges of at most `DAYS_PER_READ` days, which bounds memory use. */
+function groupIntoRanges(days: DayKey[]): DayRange[] {
   const ranges: DayRange[] = [];
   for (const day of [...new Set(days)].sort()) {
-    const last = ranges.at(-1);
-    if (last && daysBetween(last.from, day) < DAYS_PER_READ) last.to = day;
+    const lastRange = ranges.at(-1);
+    if (lastRange && daysBetween(lastRange.from, day) < DAYS_PER_READ) lastRange.to = day;
     else ranges.push({ from: day, to: day });
   }
   return ranges;
 }
 
-async function rescore(sql: Sql, moments: Moment[], days: DayKey[] = []): Promise<void> {
+/** Rescores `days` and the days of `moments`. Returns the logged days of the latest range. */
+async function rescoreDays(sql: Sql, moments: Moment[], days: DayKey[] = []): Promise<DiaryDay[]> {
   const basis = await selectBasis(sql);
-  const touched = [...days, ...moments.map((moment) => dayOf(moment, basis.dayStartHour))];
-  for (const range of rangesHolding(touched)) {
-    const records = await selectRecords(sql, range, basis.dayStartHour);
-    await replaceScores(sql, range, scoreDays(groupIntoDays(records, basis)));
+  const changedDays = [...days, ...moments.map((moment) => dayOf(moment, basis.dayStartHour))];
+  let diaryDays: DiaryDay[] = [];
+  for (const range of groupIntoRanges(changedDays)) {
+    diaryDays = groupIntoDays(await selectRecords(sql, range, basis.dayStartHour), basis);
+    await replaceScores(sql, range, scoreDays(diaryDays));
   }
+  return diaryDays;
 }
 
-async function shareReminderTime(sql: Sql, { name, reminderTime }: Supplement): Promise<void> {
-  for (const known of await selectSupplements(sql)) {
-    if (isSameSupplement(known.name, name) && known.reminderTime !== reminderTime) {
-      await updateReminderTime(sql, known.name, reminderTime);
+async function propagateReminderTime(sql: Sql, { name, reminderTime }: Supplement): Promise<void> {
+  for (const supplement of await selectSupplements(sql)) {
+    if (isSameSupplement(supplement.name, name) && supplement.reminderTime !== reminderTime) {
+      await updateReminderTime(sql, supplement.name, reminderTime);
     }
   }
 }
 
-export async function saveEntry(sql: Sql, entry: Entry): Promise<void> {
-  if (entry.kind === 'supplement') await shareReminderTime(sql, entry);
-  const before = await deleteEntry(sql, entry);
+export async function saveEntry(sql: Sql, entry: Entry): Promise<DiaryDay[]> {
+  if (entry.kind === 'supplement') await propagateReminderTime(sql, entry);
+  const previousMoments = await deleteEntry(sql, entry);
   await insertEntries(sql, [entry]);
-  await rescore(sql, [...before, entry.at]);
+  return rescoreDays(sql, [...previousMoments, entry.at]);
 }
 
 export async function removeEntry(sql: Sql, entry: Entry): Promise<void> {
-  await rescore(sql, await deleteEntry(sql, entry));
+  await rescoreDays(sql, await deleteEntry(sql, entry));
 }
 
-export async function markNoSymptoms(sql: Sql, day: DayKey, marked: boolean): Promise<void> {
-  await (marked ? insertNoSymptomDays(sql, [day]) : deleteNoSymptomDay(sql, day));
-  await rescore(sql, [], [day]);
+export async function markNoSymptoms(sql: Sql, day: DayKey, isMarked: boolean): Promise<void> {
+  await (isMarked ? insertNoSymptomDays(sql, [day]) : deleteNoSymptomDay(sql, day));
+  await rescoreDays(sql, [], [day]);
 }
 
-/** Adds what is not stored yet, so adding the same records twice changes nothing. */
+/** Idempotent: a record whose id is already stored is ignored. */
 export async function addRecords(sql: Sql, records: DiaryRecords): Promise<void> {
   await insertEntries(sql, records.entries);
   await insertNoSymptomDays(sql, records.noSymptomDays);
   const moments = records.entries.map((entry) => entry.at);
-  await rescore(sql, moments, records.noSymptomDays);
+  await rescoreDays(sql, moments, records.noSymptomDays);
 }
 
 export async function changeBasis(sql: Sql, basis: ScoringBasis): Promise<void> {
   await replaceBasis(sql, basis);
-  // A new start hour moves an entry by one day at most.
-  const logged = await selectLoggedDays(sql);
-  const reached = logged.flatMap((day) => [shiftDay(day, -1), day, shiftDay(day, 1)]);
-  await rescore(sql, [], reached);
+  // A new `dayStartHour` moves an entry by at most one day.
+  const loggedDays = await selectLoggedDays(sql);
+  const affectedDays = loggedDays.flatMap((day) => [shiftDay(day, -1), day, shiftDay(day, 1)]);
+  await rescoreDays(sql, [], affectedDays);
 }

@@ -38,8 +38,8 @@ export interface Diary {
   /** The latest entry of each supplement, newest first. */
   readSupplements(): Promise<Supplement[]>;
   readBasis(): Promise<ScoringBasis>;
-  /** Adds the entry, or replaces the one with its id. */
-  save(entry: Entry): Promise<void>;
+  /** Upserts `entry` by kind and id. Returns the logged days that rescoring last read. */
+  save(entry: Entry): Promise<DiaryDay[]>;
   remove(entry: Entry): Promise<void>;
   markNoSymptoms(day: DayKey, marked: boolean): Promise<void>;
   addRecords(records: DiaryRecords): Promise<void>;
@@ -85,7 +85,7 @@ export function createDiary(db: Database, clock: Clock): Diary {
     readLatest: (kind, limit) => db.read((sql) => selectLatest(sql, kind, limit)),
     readSupplements: async () => distinctSupplements(await db.read(selectSupplements)),
     readBasis: () => db.read(selectBasis),
-    save: (entry) => write((sql) => saveEntry(sql, entry)),
+    save: (entry) => db.write(['diary'], (sql) => saveEntry(sql, entry)),
     remove: (entry) => write((sql) => removeEntry(sql, entry)),
     markNoSymptoms: (day, marked) => write((sql) => markNoSymptoms(sql, day, marked)),
     addRecords: (records) => write((sql) => addRecords(sql, records)),

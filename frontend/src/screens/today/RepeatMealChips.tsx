@@ -1,0 +1,40 @@
+import { memo, type ReactElement, useMemo } from 'react';
+
+import { Chip } from '@/components/base/Chip';
+import { useLatest } from '@/hooks/useDiary';
+import { useDiaryActions } from '@/hooks/useDiaryActions';
+import { useFoods } from '@/hooks/useFoods';
+import { useStack } from '@/hooks/useStack';
+import { usualMeals } from '@/rules/habits';
+import { rateItems } from '@/rules/mealItems';
+import { repeatOf } from '@/screens/mealForm/mealValues';
+
+const MAX_SUGGESTED_MEALS = 4;
+
+export const RepeatMealChips = memo(function RepeatMealChips({
+  hour,
+}: {
+  hour: number;
+}): ReactElement[] {
+  const stack = useStack();
+  const { logNow } = useDiaryActions();
+  const { findFood } = useFoods();
+  const meals = useLatest('meal');
+  const suggestedMeals = useMemo(
+    () => usualMeals(meals, hour).slice(0, MAX_SUGGESTED_MEALS),
+    [meals, hour]
+  );
+  return suggestedMeals.map(({ name, items }) => (
+    <Chip
+      key={name}
+      icon="repeat"
+      label={name}
+      aria-label={`Repeat ${name}`}
+      accessibilityHint="Hold to change it first"
+      onPress={() =>
+        logNow({ kind: 'meal', name, items: rateItems(items, findFood), source: 'manual' })
+      }
+      onLongPress={() => stack.navigate('MealForm', { addition: repeatOf({ name, items }) })}
+    />
+  ));
+});
