@@ -1,6 +1,6 @@
-const PATHS = { '^@/(.*)$': '<rootDir>/frontend/src/$1' };
-const IGNORED = ['<rootDir>/.cache'];
-const UNBUILT_PACKAGES = [
+const PATH_ALIASES = { '^@/(.*)$': '<rootDir>/frontend/src/$1' };
+const IGNORED_PATHS = ['<rootDir>/.cache'];
+const UNTRANSPILED_PACKAGES = [
   'react-native',
   '@react-native',
   '@react-navigation',
@@ -10,18 +10,20 @@ const UNBUILT_PACKAGES = [
 ];
 
 /** Files named *.test.tsx render under each phone's preset. */
-const phoneProject = (platform) => ({
+const createPhoneProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['**/*.test.tsx'],
   setupFilesAfterEnv: ['<rootDir>/test/support/phoneSetup.ts'],
-  moduleNameMapper: PATHS,
-  modulePathIgnorePatterns: IGNORED,
-  transformIgnorePatterns: [`/node_modules/(?!${UNBUILT_PACKAGES.join('|')})`],
+  moduleNameMapper: PATH_ALIASES,
+  modulePathIgnorePatterns: IGNORED_PATHS,
+  transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
 });
 
 module.exports = {
   testTimeout: 60_000,
+  // The default leaves one core free, which doubles the run time on two cores.
+  maxWorkers: '100%',
   projects: [
     {
       displayName: 'node',
@@ -31,10 +33,10 @@ module.exports = {
       transform: {
         '\\.tsx?$': ['@swc/jest', { jsc: { parser: { syntax: 'typescript' }, target: 'es2022' } }],
       },
-      moduleNameMapper: PATHS,
-      modulePathIgnorePatterns: IGNORED,
+      moduleNameMapper: PATH_ALIASES,
+      modulePathIgnorePatterns: IGNORED_PATHS,
     },
-    phoneProject('ios'),
-    phoneProject('android'),
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
   ],
 };

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { seedFoodTable } from '@/services/foods/seedFoodTable';
 import type { Ports } from '@/services/ports';
 import { openCore } from '@/store/core';
 
@@ -21,5 +22,8 @@ async function uninstall(ports: Ports): Promise<void> {
 export async function loadScenario(ports: Ports, scenario: Scenario): Promise<void> {
   resetSwitches();
   await uninstall(ports);
-  await seedScenario(await openCore(ports), scenario);
+  const core = await openCore(ports);
+  // The app would seed this in the background, which races a test that compares tables.
+  await seedFoodTable(core.db);
+  await seedScenario(core, scenario);
 }

@@ -5,7 +5,7 @@ import { CHROMIUM, PHONE } from '@tumwell/dev/browser/chromium';
 export default defineConfig({
   outputDir: '../test-results',
   fullyParallel: true,
-  workers: 2,
+  workers: 3,
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',

@@ -8,7 +8,8 @@ function findChromium(): string {
   return path;
 }
 
-export const CHROMIUM = { executablePath: findChromium() };
+// Headless Chromium otherwise emulates a GPU in software, which is slower.
+export const CHROMIUM = { executablePath: findChromium(), args: ['--disable-gpu'] };
 
 export const PHONE = {
   viewport: { width: 390, height: 844 },

@@ -153,7 +153,7 @@ test('undoing a back-dated entry removes it from a day that was never opened', a
   phone,
 }) => {
   await phone.open();
-  await phone.tap('Log water', 'Other time', 'Earlier', 'Monday 4 Jan', 'Done', 'Save water');
+  await phone.tap('Log water', 'Other time', 'Earlier', '4 January', 'Done', 'Save water');
   await phone.tap('Undo', 'History', 'Monday 4 Jan, nothing logged');
   await phone.sees('Nothing logged on this day');
 });

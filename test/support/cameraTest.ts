@@ -39,7 +39,7 @@ export const test = base.extend<{ camera: FakeCamera }, { videoPath: string }>({
         '--use-fake-device-for-media-stream',
         `--use-file-for-fake-video-capture=${videoPath}`,
       ];
-      await use({ ...CHROMIUM, args });
+      await use({ ...CHROMIUM, args: [...CHROMIUM.args, ...args] });
     },
     { scope: 'worker' },
   ],
