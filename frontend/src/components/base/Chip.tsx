@@ -7,7 +7,8 @@ import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 interface ChipProps extends Omit<TouchableProps, 'children' | 'role'> {
-  label: string;
+  /** An icon-only chip omits this, and needs an `aria-label`. */
+  label?: string;
   icon?: IconName;
   /** A chip with this is a choice, and one without it is an action. */
   checked?: boolean;
@@ -24,7 +25,7 @@ export function Chip({
 }: ChipProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const ink = checked ? 'onFill' : 'text';
+  const colorName = checked ? 'onFill' : 'text';
   return (
     <Touchable
       {...props}
@@ -32,10 +33,12 @@ export function Chip({
       aria-checked={checked}
       style={[styles.chip, checked && styles.checked, style]}
     >
-      {icon && <Icon name={icon} size={17} color={colors[ink]} />}
-      <Text variant="control" color={ink} numberOfLines={2}>
-        {label}
-      </Text>
+      {icon && <Icon name={icon} size={17} color={colors[colorName]} />}
+      {label !== undefined && (
+        <Text variant="control" color={colorName} numberOfLines={2}>
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }

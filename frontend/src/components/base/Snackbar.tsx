@@ -11,14 +11,13 @@ import { Touchable } from './Touchable';
 interface SnackbarProps {
   message: string;
   action?: Action;
+  /** Points between the snackbar and the bottom safe-area inset. */
+  bottomOffset: number;
 }
 
-/** Clears the tab bar's raised button and a form's Save. */
-const CLEARANCE = 88;
-
-export function Snackbar({ message, action }: SnackbarProps): ReactElement {
+export function Snackbar({ message, action, bottomOffset }: SnackbarProps): ReactElement {
   const styles = useStyles();
-  const bottom = useSafeAreaInsets().bottom + CLEARANCE;
+  const bottom = useSafeAreaInsets().bottom + bottomOffset;
   return (
     <View role="status" style={[styles.bar, { bottom }]}>
       <Text variant="control" color="onFill" numberOfLines={3} style={styles.message}>

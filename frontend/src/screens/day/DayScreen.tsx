@@ -26,30 +26,36 @@ import { NoSymptomsChip } from './NoSymptomsChip';
 export function DayScreen({ route }: StaticScreenProps<{ day: DayKey }>): ReactElement {
   const today = useToday();
   const { add } = useOpenEntryForm();
-  const [shown, setShown] = useState(route.params.day);
-  const query = useDay(shown);
+  const [selectedDay, setSelectedDay] = useState(route.params.day);
+  const query = useDay(selectedDay);
   return (
-    <Page title={formatDay(shown, 'name')}>
+    <Page title={formatDay(selectedDay, 'name')}>
       <Row spread style={{ marginVertical: -space.sm }}>
         <IconButton
           icon="chevron-back"
           label="Previous day"
-          onPress={() => setShown(shiftDay(shown, -1))}
+          onPress={() => setSelectedDay(shiftDay(selectedDay, -1))}
         />
-        <Text variant="strong">{formatDay(shown, 'full')}</Text>
+        <Text variant="strong">{formatDay(selectedDay, 'full')}</Text>
         <IconButton
           icon="chevron-forward"
           label="Next day"
-          disabled={shown >= today}
-          onPress={() => setShown(shiftDay(shown, 1))}
+          disabled={selectedDay >= today}
+          onPress={() => setSelectedDay(shiftDay(selectedDay, 1))}
         />
       </Row>
       <Loaded query={query}>
         {(day) => (
           <>
             <DayScore day={day} />
-            <KindTiles onPress={(kind) => add(kind, shown < today ? shown : undefined)} />
-            {!symptomsKnown(day) && <NoSymptomsChip day={day} />}
+            <KindTiles
+              onPress={(kind) => add(kind, selectedDay < today ? selectedDay : undefined)}
+            />
+            {!symptomsKnown(day) && (
+              <Row>
+                <NoSymptomsChip day={day} />
+              </Row>
+            )}
             <Section title="The day’s log">
               <DayEntries day={day} />
               {!isLogged(day) && (
@@ -60,7 +66,7 @@ export function DayScreen({ route }: StaticScreenProps<{ day: DayKey }>): ReactE
                 />
               )}
             </Section>
-            <DayMeasures day={shown} />
+            <DayMeasures day={selectedDay} />
           </>
         )}
       </Loaded>

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { Chip } from '@/components/base/Chip';
 import { Field } from '@/components/base/Field';
 import { Row } from '@/components/layout/Flex';
+import { useIsNarrow } from '@/components/layout/useIsNarrow';
 import { useRuntime } from '@/hooks/useRuntime';
 import { useSettings } from '@/hooks/useSettings';
 import { useToday } from '@/hooks/useToday';
@@ -26,6 +27,9 @@ export function WhenField({ time }: WhenFieldProps): ReactElement {
   const { clock } = useRuntime().ports;
   const { dayStartHour } = useSettings();
   const today = useToday();
+  const isNarrow = useIsNarrow();
+  // Without this label, the four chips fit on one row at 320 points.
+  const defaultLabel = isNarrow ? undefined : 'Other';
   const [isPicking, setPicking] = useState(false);
   const picked = typeof time.choice === 'number' ? undefined : time.choice;
   const pickedLabel =
@@ -33,7 +37,7 @@ export function WhenField({ time }: WhenFieldProps): ReactElement {
 
   return (
     <Field label="When" error={time.error}>
-      <Row wrap role="radiogroup" aria-label="When">
+      <Row wrap gap={isNarrow ? 'xs' : 'sm'} role="radiogroup" aria-label="When">
         {QUICK_TIMES.map(({ minutesAgo, label }) => (
           <Chip
             key={label}
@@ -44,7 +48,7 @@ export function WhenField({ time }: WhenFieldProps): ReactElement {
         ))}
         <Chip
           icon="time-outline"
-          label={pickedLabel ?? 'Other'}
+          label={pickedLabel ?? defaultLabel}
           aria-label={pickedLabel ?? 'Other time'}
           checked={picked !== undefined}
           onPress={() => setPicking(true)}

@@ -1,14 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 
-import { Card } from '@/components/base/Card';
+import { StatusCard } from '@/components/base/StatusCard';
 import { Text } from '@/components/base/Text';
-import { type Emblem, IconTile } from '@/components/icons/IconTile';
+import type { Emblem } from '@/components/icons/IconTile';
 import { Column, Row } from '@/components/layout/Flex';
 
 interface TrendPanelProps {
   emblem: Emblem;
   title: string;
-  /** What the charts below come to, in a sentence. */
+  /** A one-sentence summary of the charts in `children`. */
   finding: string;
   children: ReactNode;
 }
@@ -21,20 +21,9 @@ interface TrendPartProps {
 
 export function TrendPanel({ emblem, title, finding, children }: TrendPanelProps): ReactElement {
   return (
-    <Card>
-      <Row gap="md">
-        <IconTile {...emblem} />
-        <Column gap="xxs" grow>
-          <Text role="heading" variant="strong">
-            {title}
-          </Text>
-          <Text variant="note" color="secondary">
-            {finding}
-          </Text>
-        </Column>
-      </Row>
+    <StatusCard emblem={emblem} title={title} message={finding}>
       <Column gap="lg">{children}</Column>
-    </Card>
+    </StatusCard>
   );
 }
 
