@@ -87,3 +87,17 @@ test.describe('a time zone change while the app is running', () => {
     await phone.sees('05:00 · 500 ml');
   });
 });
+
+test('a prepared statement that SQLite rejected once can run again', async ({ phone, page }) => {
+  await phone.open();
+  await querySql(
+    page,
+    "CREATE TRIGGER reject_insert BEFORE INSERT ON entries BEGIN SELECT RAISE(ABORT, 'rejected'); END"
+  );
+  await phone.tap('Add 250 ml');
+  await phone.sees('That could not be saved');
+
+  await querySql(page, 'DROP TRIGGER reject_insert');
+  await phone.tap('Add 250 ml');
+  await phone.sees('Water 0.25 of 2 L');
+});
