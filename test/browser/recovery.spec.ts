@@ -23,7 +23,8 @@ test('a migration that fails once shows Retry, and then all 100 entries', async 
 }) => {
   await phone.open({ entries: Array.from({ length: 100 }, () => water('2027-01-07T09:00', 10)) });
   // Reverts the latest migration, so that the next start-up applies it again.
-  await querySql(page, 'DROP TABLE settings_rollback');
+  // DROP TABLE would fail with SQLITE_LOCKED while the app has a read in progress.
+  await querySql(page, 'ALTER TABLE settings_rollback RENAME TO unused_table');
   await querySql(page, `PRAGMA user_version = ${MIGRATIONS.length - 1}`);
   await page.goto('/?storage=full');
   await phone.sees('Your diary could not be opened', 'Nothing has been lost');
