@@ -8,8 +8,31 @@ function findChromium(): string {
   return path;
 }
 
-// Headless Chromium otherwise emulates a GPU in software, which is slower.
-export const CHROMIUM = { executablePath: findChromium(), args: ['--disable-gpu'] };
+const DISABLED_FEATURES = [
+  // Each of these two renders an address-bar page for every browser context.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // A second `--disable-features` replaces Playwright's, so its features are repeated here.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+  'ThirdPartyStoragePartitioning',
+];
+
+export const CHROMIUM = {
+  executablePath: findChromium(),
+  // Without `--disable-gpu`, headless Chromium emulates a GPU in software, which is slower.
+  args: ['--disable-gpu', `--disable-features=${DISABLED_FEATURES.join(',')}`],
+};
 
 export const PHONE = {
   viewport: { width: 390, height: 844 },
