@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
 
-import { SAVE_FAILED } from '@/config/messages';
 import type { Runtime } from '@/store/runtime';
 import type { Entry, EntryDetails, Supplement } from '@/types/entries';
 import type { DayKey } from '@/types/time';
@@ -22,10 +21,10 @@ interface DiaryActions {
 }
 
 function createDiaryActions({ diary, snacks, settings, ports, queries }: Runtime): DiaryActions {
-  const { show } = snacks.getState();
+  const { show, showSaveError } = snacks.getState();
 
   function reportFailure(write: Promise<unknown>): void {
-    write.catch(() => show({ message: SAVE_FAILED }));
+    write.catch(showSaveError);
   }
 
   function confirmWrite(message: string, undoWrite: () => Promise<unknown>): void {

@@ -1,7 +1,6 @@
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
 
-import { SAVE_FAILED } from '@/config/messages';
 import type { Settings } from '@/types/settings';
 
 import { useRuntime } from './useRuntime';
@@ -19,7 +18,7 @@ export function useChangeSettings(): (patch: Partial<Settings>) => Promise<boole
         await settings.getState().change(patch);
         return true;
       } catch {
-        snacks.getState().show({ message: SAVE_FAILED });
+        snacks.getState().showSaveError();
         return false;
       }
     },

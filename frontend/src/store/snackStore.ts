@@ -1,5 +1,7 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
+import { SAVE_FAILED } from '@/config/messages';
+
 export interface Snack {
   message: string;
   action?: { label: string; run(): void };
@@ -8,6 +10,7 @@ export interface Snack {
 interface SnackState {
   snack: Snack | null;
   show(snack: Snack): void;
+  showSaveError(): void;
   dismiss(): void;
 }
 
@@ -17,6 +20,7 @@ export function createSnackStore(): SnackStore {
   return createStore<SnackState>((set) => ({
     snack: null,
     show: (snack) => set({ snack }),
+    showSaveError: () => set({ snack: { message: SAVE_FAILED } }),
     dismiss: () => set({ snack: null }),
   }));
 }

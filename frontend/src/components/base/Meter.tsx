@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { Column, Row } from '@/components/layout/Flex';
 import { radius, type Tone, useTheme } from '@/theme';
+import { toPercent } from '@/utils/percent';
 
 import { Text } from './Text';
 
@@ -26,9 +27,9 @@ export function Meter({ share, label, value, tone = 'blue', faint }: MeterProps)
     backgroundColor: colors[onFill ? 'onFillTrack' : 'sunken'],
   };
   const bar = {
-    width: `${Math.min(1, Math.max(0, share)) * 100}%`,
+    width: toPercent(share),
     backgroundColor: onFill ? colors.onFill : tones[tone].ink,
-  } as const;
+  };
   return (
     <Column gap="xs">
       {!!label && (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { radius, themedStyles, type Tone, useTheme } from '@/theme';
+import { toPercent } from '@/utils/percent';
 
 /** `start`, `end` and `marker` are fractions of the track, clamped to 0..1. */
 interface RangeTrackProps {
@@ -14,10 +15,6 @@ interface RangeTrackProps {
 const MARKER_SIZE = 22;
 /** The horizontal distance from each end of the track to the fractions 0 and 1. */
 export const TRACK_INSET = MARKER_SIZE / 2;
-
-export function toPercent(fraction: number): `${number}%` {
-  return `${100 * Math.min(1, Math.max(0, fraction))}%`;
-}
 
 export function RangeTrack({ start, end, marker, tone }: RangeTrackProps): ReactElement {
   const styles = useStyles();

@@ -5,6 +5,7 @@ import { Text } from '@/components/base/Text';
 import { Icon } from '@/components/icons/Icon';
 import { LEVEL_LABELS } from '@/config/labels';
 import { radius, space, useTheme } from '@/theme';
+import { toPercent } from '@/utils/percent';
 import { describePortion, formatAmount } from '@/utils/portions';
 import { getFoodLevel } from '@tumwell/common/foods/level';
 import type { Food } from '@tumwell/common/foods/types';
@@ -48,13 +49,13 @@ export function PortionScale({ food, grams }: PortionScaleProps): ReactElement {
       {BAND_LEVELS.map((level) => {
         const { minGrams, maxGrams, amount, portion } = bands[level];
         const isCurrent = level === currentLevel;
-        const position = Math.min(1, (grams - minGrams) / (maxGrams - minGrams));
+        const left = toPercent((grams - minGrams) / (maxGrams - minGrams));
         const { ink, wash } = tones[level];
         return (
           <View key={level} style={styles.column}>
             <View style={styles.markerTrack}>
               {isCurrent && (
-                <View style={[styles.marker, { left: `${position * 100}%` }]}>
+                <View style={[styles.marker, { left }]}>
                   <Icon name="caret-down" size={MARKER_SIZE} color={colors.text} />
                 </View>
               )}

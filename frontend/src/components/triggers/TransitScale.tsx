@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RangeTrack, toPercent, TRACK_INSET } from '@/components/base/RangeTrack';
+import { RangeTrack, TRACK_INSET } from '@/components/base/RangeTrack';
 import { Text } from '@/components/base/Text';
 import { Column, Row } from '@/components/layout/Flex';
 import { DEFAULT_TRANSIT, isLearned } from '@/rules/triggers/transit';
 import type { TransitProfile } from '@/types/triggers';
 import { describeTransit, formatDelay } from '@/utils/describeTrigger';
+import { toPercent } from '@/utils/percent';
 
 interface TransitScaleProps {
   transit: TransitProfile;

@@ -43,7 +43,6 @@ export function selectRecords(
   );
 }
 
-/** Newest first. */
 /** Newest first. Excludes challenge portions, which must not be suggested as meals to repeat. */
 export async function selectLatest<Kind extends EntryKind>(
   sql: Sql,

@@ -1,7 +1,6 @@
 import { Mutex } from 'async-mutex';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { SAVE_FAILED } from '@/config/messages';
 import { getJobId } from '@/rules/assistant/jobs';
 import { jobSchema } from '@/rules/assistant/jobSchema';
 import type { Core } from '@/store/core';
@@ -36,7 +35,7 @@ export async function openJobStore({ ports, snacks, lifecycle }: Core): Promise<
     function saveJobs(jobs: Job[]): void {
       writeMutex
         .runExclusive(() => storage.setItem(JOBS_KEY, JSON.stringify(jobs)))
-        .catch(() => snacks.getState().show({ message: SAVE_FAILED }));
+        .catch(snacks.getState().showSaveError);
       set({ jobs });
     }
 
