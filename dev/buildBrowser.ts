@@ -1,3 +1,8 @@
+import { availableParallelism } from 'node:os';
+
 import { runExpo } from './expo';
 
-runExpo(['export', '--platform', 'web']);
+// Metro's default leaves one core free, which doubles the build time on two cores.
+const workerCount = String(availableParallelism());
+
+runExpo(['export', '--platform', 'web', '--max-workers', workerCount, ...process.argv.slice(2)]);
