@@ -1,4 +1,4 @@
-import { type Query, QueryClient } from '@tanstack/react-query';
+import { notifyManager, type Query, QueryClient } from '@tanstack/react-query';
 
 import { type Database, type Topic, TOPICS } from '@/services/database/database';
 
@@ -7,6 +7,9 @@ declare module '@tanstack/react-query' {
     queryMeta: { topics: readonly Topic[] };
   }
 }
+
+// The default, a timer, can put an update one frame after the save that caused it.
+notifyManager.setScheduler(queueMicrotask);
 
 /** The cache of what screens have read. Only a write makes a read stale. */
 export function createQueryCache(db: Database): QueryClient {

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Column, Row } from '@/components/layout/Flex';
@@ -18,7 +18,13 @@ interface MeterProps {
 }
 
 /** A horizontal bar under its label and value. */
-export function Meter({ share, label, value, tone = 'blue', faint }: MeterProps): ReactElement {
+export const Meter = memo(function Meter({
+  share,
+  label,
+  value,
+  tone = 'blue',
+  faint,
+}: MeterProps): ReactElement {
   const { colors, tones } = useTheme();
   const onFill = tone === 'onFill';
   const color = onFill ? 'onFill' : 'text';
@@ -47,7 +53,7 @@ export function Meter({ share, label, value, tone = 'blue', faint }: MeterProps)
       </View>
     </Column>
   );
-}
+});
 
 const styles = StyleSheet.create({
   value: { flexShrink: 0 },

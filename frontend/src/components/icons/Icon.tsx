@@ -1,5 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import type { ComponentProps, ReactElement } from 'react';
+import { type ComponentProps, memo, type ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
 
 import { useTheme } from '@/theme';
@@ -22,7 +22,7 @@ function isCustomIcon(name: IconName): name is CustomIconName {
 }
 
 /** Decoration only: the text or control beside an icon carries its meaning. */
-export function Icon({ name, size = 22, color }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, size = 22, color }: IconProps): ReactElement {
   const { colors } = useTheme();
   const strokeColor = color ?? colors.secondary;
   if (!isCustomIcon(name)) {
@@ -40,4 +40,4 @@ export function Icon({ name, size = 22, color }: IconProps): ReactElement {
       />
     </Svg>
   );
-}
+});

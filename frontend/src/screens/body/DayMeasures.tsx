@@ -5,7 +5,7 @@ import { Section } from '@/components/layout/Section';
 import { useHealthDay, useHealthState } from '@/hooks/useHealth';
 import { useStack } from '@/hooks/useStack';
 import { getFigures } from '@/rules/health/figures';
-import type { HealthMetric } from '@/types/health';
+import type { HealthDay, HealthMetric } from '@/types/health';
 import type { DayKey } from '@/types/time';
 import { formatFigure, getMeasureName } from '@/utils/describeHealth';
 
@@ -14,15 +14,13 @@ const METRIC_ROWS: HealthMetric[][] = [
   ['hr', 'hrv'],
 ];
 
-export const DayMeasures = memo(function DayMeasures({
-  day,
+const MeasureTiles = memo(function MeasureTiles({
+  healthDay,
 }: {
-  day: DayKey;
-}): ReactElement | null {
+  healthDay: HealthDay;
+}): ReactElement {
   const stack = useStack();
-  const healthDay = useHealthDay(day);
   const isExerciseDenied = useHealthState((state) => state.outcomes.exercise === 'denied');
-  if (!healthDay) return null;
 
   // Without permission to read workouts, 0 minutes means unknown.
   const isExerciseUnknown = isExerciseDenied && healthDay.exercise === 0;
@@ -42,3 +40,8 @@ export const DayMeasures = memo(function DayMeasures({
     </Section>
   );
 });
+
+export function DayMeasures({ day }: { day: DayKey }): ReactElement | null {
+  const healthDay = useHealthDay(day);
+  return healthDay ? <MeasureTiles healthDay={healthDay} /> : null;
+}

@@ -1,10 +1,11 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { Notice } from '@/components/base/Notice';
 import { METRIC_EMBLEMS } from '@/components/health/emblems';
 import { useHealthAnalysis, useIsFirstSync } from '@/hooks/useHealth';
 import { useStack } from '@/hooks/useStack';
 import { type ActiveLink, findActiveLink } from '@/rules/health/figures';
+import type { HealthAnalysis } from '@/types/health';
 import { formatFigure, getMeasureName } from '@/utils/describeHealth';
 import { describeCondition } from '@/utils/describeHealthLink';
 
@@ -17,11 +18,12 @@ function getTitle({ link, figure }: ActiveLink): string {
   return link.lagDays === 0 ? `${night}: ${value}` : `${night} before yesterday: ${value}`;
 }
 
-export function HealthLinkNotice(): ReactElement | null {
+const ActiveLinkNotice = memo(function ActiveLinkNotice({
+  analysis,
+}: {
+  analysis: HealthAnalysis;
+}): ReactElement | null {
   const stack = useStack();
-  const analysis = useHealthAnalysis().data;
-  const isFirstSync = useIsFirstSync();
-  if (!analysis || isFirstSync) return null;
   const activeLink = findActiveLink(analysis.links, analysis.healthDays, analysis.today);
   if (!activeLink) return null;
 
@@ -36,4 +38,11 @@ export function HealthLinkNotice(): ReactElement | null {
       ]}
     />
   );
+});
+
+export function HealthLinkNotice(): ReactElement | null {
+  const analysis = useHealthAnalysis().data;
+  const isFirstSync = useIsFirstSync();
+  if (!analysis || isFirstSync) return null;
+  return <ActiveLinkNotice analysis={analysis} />;
 }

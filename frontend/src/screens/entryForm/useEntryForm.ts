@@ -76,12 +76,19 @@ export function useEntryForm<Values extends FieldValues>({
     );
   }
 
+  function save(): void {
+    // `handleSubmit` re-renders every field, which only an invalid form needs, to show its errors.
+    const result = schema.safeParse(form.getValues());
+    if (result.success) void saveDetails(result.data);
+    else void form.handleSubmit(saveDetails)();
+  }
+
   const editor: EntryEditor = {
     isNew: !original,
     time,
     hasFailed,
     isFinishing: () => finishing.current,
-    save: () => void form.handleSubmit(saveDetails)(),
+    save,
     remove: () => original && void finish(() => actions.removeEntry(original), stack.goBack),
   };
   return { form, editor };

@@ -8,25 +8,17 @@ import { useStack } from '@/hooks/useStack';
 import { usualMeals } from '@/rules/habits';
 import { rateItems } from '@/rules/mealItems';
 import { repeatOf } from '@/screens/mealForm/mealValues';
+import type { Meal } from '@/types/entries';
 
 const MAX_SUGGESTED_MEALS = 4;
 
-export const RepeatMealChips = memo(function RepeatMealChips({
-  hour,
-}: {
-  hour: number;
-}): ReactElement[] {
+const RepeatMealChip = memo(function RepeatMealChip({ meal }: { meal: Meal }): ReactElement {
   const stack = useStack();
   const { logNow } = useDiaryActions();
   const { findFood } = useFoods();
-  const meals = useLatest('meal');
-  const suggestedMeals = useMemo(
-    () => usualMeals(meals, hour).slice(0, MAX_SUGGESTED_MEALS),
-    [meals, hour]
-  );
-  return suggestedMeals.map(({ name, items }) => (
+  const { name, items } = meal;
+  return (
     <Chip
-      key={name}
       icon="repeat"
       label={name}
       aria-label={`Repeat ${name}`}
@@ -36,5 +28,14 @@ export const RepeatMealChips = memo(function RepeatMealChips({
       }
       onLongPress={() => stack.navigate('MealForm', { addition: repeatOf({ name, items }) })}
     />
-  ));
+  );
 });
+
+export function RepeatMealChips({ hour }: { hour: number }): ReactElement[] {
+  const meals = useLatest('meal');
+  const suggestedMeals = useMemo(
+    () => usualMeals(meals, hour).slice(0, MAX_SUGGESTED_MEALS),
+    [meals, hour]
+  );
+  return suggestedMeals.map((meal) => <RepeatMealChip key={meal.name} meal={meal} />);
+}

@@ -1,0 +1,15 @@
+import { MealFormScreen } from '@/screens/mealForm/MealFormScreen';
+import { MoodFormScreen } from '@/screens/moodForm/MoodFormScreen';
+import { StoolFormScreen } from '@/screens/stoolForm/StoolFormScreen';
+import { SupplementFormScreen } from '@/screens/supplementForm/SupplementFormScreen';
+import { SymptomFormScreen } from '@/screens/symptomForm/SymptomFormScreen';
+import { WaterFormScreen } from '@/screens/waterForm/WaterFormScreen';
+
+export const entryFormRoutes = {
+  MealForm: MealFormScreen,
+  SymptomForm: SymptomFormScreen,
+  StoolForm: StoolFormScreen,
+  WaterForm: WaterFormScreen,
+  SupplementForm: SupplementFormScreen,
+  MoodForm: MoodFormScreen,
+};
