@@ -10,6 +10,8 @@ async function renderSyncedApp() {
   ports.health.readings = [buildReading('hrv', '2027-01-07T06:00', 40)];
   await renderApp(ports, { settings: { healthSync: true } });
   await expectText('40 ms');
+  // The first sync still has other kinds to read, and a refresh would only join it.
+  await act(() => jest.advanceTimersByTimeAsync(1000));
   return ports;
 }
 

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 
 import type { Runtime } from '@/store/runtime';
+import type { DiaryDay } from '@/types/diary';
 import type { Entry, EntryDetails, Supplement } from '@/types/entries';
 import type { DayKey } from '@/types/time';
 import { describeEntry } from '@/utils/describeEntry';
@@ -27,9 +28,18 @@ function createDiaryActions({ diary, snacks, settings, ports, queries }: Runtime
     write.catch(showSaveError);
   }
 
-  function confirmWrite(message: string, undoWrite: () => Promise<unknown>): void {
+  /** Renders the days that `write` committed, without waiting for the refetch. */
+  async function cacheChangedDays(write: Promise<DiaryDay[]>): Promise<void> {
+    for (const day of await write) {
+      // `setQueryData` would also create a query, which has no topics and is never invalidated.
+      queries.setQueriesData({ queryKey: getDayQueryKey(day.day) }, day);
+    }
+  }
+
+  function confirmWrite(message: string, undoWrite: () => Promise<DiaryDay[]>): void {
+    const run = (): void => reportFailure(cacheChangedDays(undoWrite()));
     feelSuccess();
-    show({ message, action: { label: 'Undo', run: () => reportFailure(undoWrite()) } });
+    show({ message, action: { label: 'Undo', run } });
   }
 
   function getTitle(entry: Entry): string {
@@ -38,21 +48,18 @@ function createDiaryActions({ diary, snacks, settings, ports, queries }: Runtime
   }
 
   async function saveEntry(entry: Entry, previousEntry?: Entry): Promise<void> {
-    const savedDays = await diary.save(entry);
-    // Renders the committed score before the refetch. `setQueryData` would also create a query,
-    // which would have no topics and so never be invalidated.
-    for (const day of savedDays) queries.setQueriesData({ queryKey: getDayQueryKey(day.day) }, day);
+    await cacheChangedDays(diary.save(entry));
     if (previousEntry) confirmWrite(`${getTitle(entry)} updated`, () => diary.save(previousEntry));
     else confirmWrite(`${getTitle(entry)} logged`, () => diary.remove(entry));
   }
 
   async function removeEntry(entry: Entry): Promise<void> {
-    await diary.remove(entry);
+    await cacheChangedDays(diary.remove(entry));
     confirmWrite(`${getTitle(entry)} deleted`, () => diary.save(entry));
   }
 
   async function markNoSymptoms(day: DayKey, isMarked: boolean): Promise<void> {
-    await diary.markNoSymptoms(day, isMarked);
+    await cacheChangedDays(diary.markNoSymptoms(day, isMarked));
     const message = isMarked ? 'Marked as symptom-free' : 'No longer marked as symptom-free';
     confirmWrite(message, () => diary.markNoSymptoms(day, !isMarked));
   }

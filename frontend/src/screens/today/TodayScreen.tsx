@@ -21,7 +21,7 @@ import { Shortcuts } from './Shortcuts';
 import { TodayHeader } from './TodayHeader';
 import { TodayNotices } from './TodayNotices';
 
-/** Re-renders on every save, so the children that do not depend on `day` are memoised. */
+/** Re-renders on every save and focus change, so the parts that stay the same are memoised. */
 export function TodayScreen(): ReactElement {
   const stack = useStack();
   const today = useToday();

@@ -1,5 +1,5 @@
-import { dayOf, daysBetween, shiftDay } from '@/rules/days';
-import { groupIntoDays } from '@/rules/diaryDays';
+import { dayOf, daysBetween, daysIn, shiftDay } from '@/rules/days';
+import { emptyDay, groupIntoDays } from '@/rules/diaryDays';
 import { scoreDays } from '@/rules/score';
 import { isSameSupplement } from '@/rules/supplements';
 import {
@@ -37,14 +37,17 @@ function groupIntoRanges(days: DayKey[]): DayRange[] {
   return ranges;
 }
 
-/** Rescores `days` and the days of `moments`. Returns the logged days of the latest range. */
+/** Rescores `days` and the days of `moments`. Returns every day of the latest range. */
 async function rescoreDays(sql: Sql, moments: Moment[], days: DayKey[] = []): Promise<DiaryDay[]> {
   const basis = await selectBasis(sql);
   const changedDays = [...days, ...moments.map((moment) => dayOf(moment, basis.dayStartHour))];
   let diaryDays: DiaryDay[] = [];
   for (const range of groupIntoRanges(changedDays)) {
-    diaryDays = groupIntoDays(await selectRecords(sql, range, basis.dayStartHour), basis);
-    await replaceScores(sql, range, scoreDays(diaryDays));
+    const loggedDays = groupIntoDays(await selectRecords(sql, range, basis.dayStartHour), basis);
+    await replaceScores(sql, range, scoreDays(loggedDays));
+    diaryDays = daysIn(range).map(
+      (day) => loggedDays.find((loggedDay) => loggedDay.day === day) ?? emptyDay(day, basis)
+    );
   }
   return diaryDays;
 }
@@ -64,13 +67,17 @@ export async function saveEntry(sql: Sql, entry: Entry): Promise<DiaryDay[]> {
   return rescoreDays(sql, [...previousMoments, entry.at]);
 }
 
-export async function removeEntry(sql: Sql, entry: Entry): Promise<void> {
-  await rescoreDays(sql, await deleteEntry(sql, entry));
+export async function removeEntry(sql: Sql, entry: Entry): Promise<DiaryDay[]> {
+  return rescoreDays(sql, await deleteEntry(sql, entry));
 }
 
-export async function markNoSymptoms(sql: Sql, day: DayKey, isMarked: boolean): Promise<void> {
+export async function markNoSymptoms(
+  sql: Sql,
+  day: DayKey,
+  isMarked: boolean
+): Promise<DiaryDay[]> {
   await (isMarked ? insertNoSymptomDays(sql, [day]) : deleteNoSymptomDay(sql, day));
-  await rescoreDays(sql, [], [day]);
+  return rescoreDays(sql, [], [day]);
 }
 
 /** Idempotent: a record whose id is already stored is ignored. */

@@ -38,10 +38,10 @@ export interface Diary {
   /** The latest entry of each supplement, newest first. */
   readSupplements(): Promise<Supplement[]>;
   readBasis(): Promise<ScoringBasis>;
-  /** Upserts `entry` by kind and id. Returns the logged days that rescoring last read. */
+  /** Upserts `entry` by kind and id. This and the next two return the changed days, as committed. */
   save(entry: Entry): Promise<DiaryDay[]>;
-  remove(entry: Entry): Promise<void>;
-  markNoSymptoms(day: DayKey, marked: boolean): Promise<void>;
+  remove(entry: Entry): Promise<DiaryDay[]>;
+  markNoSymptoms(day: DayKey, isMarked: boolean): Promise<DiaryDay[]>;
   addRecords(records: DiaryRecords): Promise<void>;
   followSettings(settings: ScoringSettings): Promise<void>;
 }
@@ -56,7 +56,9 @@ async function selectDays(
 }
 
 export function createDiary(db: Database, clock: Clock): Diary {
-  const write = (work: (sql: Sql) => Promise<void>): Promise<void> => db.write(['diary'], work);
+  function write<Result>(work: (sql: Sql) => Promise<Result>): Promise<Result> {
+    return db.write(['diary'], work);
+  }
 
   async function followSettings({ dayStartHour, waterGoalMl }: ScoringSettings): Promise<void> {
     const basis = await db.read(selectBasis);
@@ -85,9 +87,9 @@ export function createDiary(db: Database, clock: Clock): Diary {
     readLatest: (kind, limit) => db.read((sql) => selectLatest(sql, kind, limit)),
     readSupplements: async () => distinctSupplements(await db.read(selectSupplements)),
     readBasis: () => db.read(selectBasis),
-    save: (entry) => db.write(['diary'], (sql) => saveEntry(sql, entry)),
+    save: (entry) => write((sql) => saveEntry(sql, entry)),
     remove: (entry) => write((sql) => removeEntry(sql, entry)),
-    markNoSymptoms: (day, marked) => write((sql) => markNoSymptoms(sql, day, marked)),
+    markNoSymptoms: (day, isMarked) => write((sql) => markNoSymptoms(sql, day, isMarked)),
     addRecords: (records) => write((sql) => addRecords(sql, records)),
     followSettings,
   };

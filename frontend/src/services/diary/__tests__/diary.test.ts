@@ -30,6 +30,24 @@ test('saving an entry again replaces it, and rescores the day that it left', asy
   expect(await scores()).toEqual({ '2027-01-05': 90 });
 });
 
+test('remove returns the day that it emptied', async () => {
+  const { diary } = await open();
+  const entry = water('2027-01-07T09:00');
+  await diary.save(entry);
+  expect(await diary.remove(entry)).toMatchObject([{ day: '2027-01-07', entries: [] }]);
+});
+
+test('save returns both days when it moves an entry', async () => {
+  const { diary } = await open();
+  const entry = water('2027-01-07T09:00');
+  const movedEntry = { ...entry, at: at('2027-01-06T09:00') };
+  await diary.save(entry);
+  expect(await diary.save(movedEntry)).toMatchObject([
+    { day: '2027-01-06', entries: [movedEntry] },
+    { day: '2027-01-07', entries: [] },
+  ]);
+});
+
 test('text is stored exactly as it was typed', async () => {
   const { diary } = await open();
   const entry = meal('2027-01-07T09:00', ['oats'], `Müsli'); DROP TABLE entries; -- "\\ 🥣\n`);
