@@ -9,13 +9,22 @@ export function dayNumber(day: DayKey): number {
   return Date.parse(day) / millisecondsInDay;
 }
 
-function dateAt(wallTime: number): DayKey {
-  return new Date(wallTime).toISOString().slice(0, 10);
+/** `toISOString` is slow, and an analysis asks for the same few days thousands of times. */
+const dayKeysByNumber = new Map<number, DayKey>();
+
+function getDayKey(wallTimeMs: number): DayKey {
+  const number = Math.floor(wallTimeMs / millisecondsInDay);
+  let dayKey = dayKeysByNumber.get(number);
+  if (!dayKey) {
+    dayKey = new Date(number * millisecondsInDay).toISOString().slice(0, 10);
+    dayKeysByNumber.set(number, dayKey);
+  }
+  return dayKey;
 }
 
 /** The diary day of a moment. Every screen, chart, report and rule gets its days from here. */
 export function dayOf(moment: Moment, dayStartHour: number): DayKey {
-  return dateAt(wallMs(moment) - dayStartHour * millisecondsInHour);
+  return getDayKey(wallMs(moment) - dayStartHour * millisecondsInHour);
 }
 
 export function calendarDateOf(moment: Moment): DayKey {
@@ -33,7 +42,7 @@ export function calendarDateWithin(day: DayKey, minutes: number, dayStartHour: n
 }
 
 export function shiftDay(day: DayKey, days: number): DayKey {
-  return dateAt(Date.parse(day) + days * millisecondsInDay);
+  return getDayKey(Date.parse(day) + days * millisecondsInDay);
 }
 
 export function daysBetween(from: DayKey, to: DayKey): number {
