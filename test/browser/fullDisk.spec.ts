@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { SAVE_FAILED } from '@/config/messages';
 import { SETTINGS_KEY } from '@/store/settingsStore';
 
+import { CONSENTING_USER, recordRequests, sendQuestion } from '../support/assistant';
 import { countRows, dumpTables } from '../support/browserSql';
 import { MINIMAL_DOCUMENT, serializeDocument } from '../support/diaryFile';
 import { meal, symptom, water } from '../support/entries';
@@ -102,4 +103,22 @@ test('delete all reports a failure on a full disk', async ({ phone }) => {
   await phone.setSwitches({ storage: 'full' });
   await phone.tap('More', 'Settings', 'Delete all data', 'Delete everything');
   await phone.sees('Not everything was deleted', 'free space');
+});
+
+test('a photo that cannot be stored shows an error', async ({ phone }) => {
+  await phone.open(CONSENTING_USER);
+  await phone.setSwitches({ storage: 'full' });
+  await phone.tap('Log meal', 'Photo', 'Recent photo 1');
+  await phone.sees('That photo could not be read or saved');
+});
+
+test('nothing is sent when consent cannot be stored', async ({ phone }) => {
+  await phone.open({ switches: { premium: 'premium' } });
+  const requests = recordRequests(phone, '/chat');
+  await phone.tap('More', 'AI chat');
+  await sendQuestion(phone, 'Why the bloating?');
+  await phone.setSwitches({ storage: 'full' });
+  await phone.tap('Agree');
+  await phone.sees(SAVE_FAILED);
+  expect(requests).toHaveLength(0);
 });

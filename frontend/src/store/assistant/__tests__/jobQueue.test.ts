@@ -1,3 +1,4 @@
+import { SAVE_FAILED } from '@/config/messages';
 import { ApiError } from '@/services/ports/api';
 import { eraseEverything } from '@/store/yourData/eraseEverything';
 import {
@@ -109,6 +110,15 @@ test('a job still runs when the queue cannot be persisted', async () => {
   await waitForJobs(app);
 
   expect(getJobStatuses(app)).toEqual(['completed']);
+});
+
+test('a snackbar says when the queue cannot be persisted', async () => {
+  const app = await openApp();
+  jest.spyOn(app.ports.storage, 'setItem').mockRejectedValue(new Error('ENOSPC'));
+  enqueueLookup(app);
+  await waitForJobs(app);
+
+  expect(app.snacks.getState().snack).toEqual({ message: SAVE_FAILED });
 });
 
 test('corrupt queue data does not prevent start-up', async () => {
