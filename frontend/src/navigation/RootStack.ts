@@ -8,7 +8,6 @@ import { PrivacyScreen } from '@/screens/privacy/PrivacyScreen';
 
 import { assistantRoutes } from './routes/assistant';
 import { diaryRoutes } from './routes/diary';
-import { entryFormRoutes } from './routes/entryForms';
 import { foodRoutes } from './routes/foods';
 import { healthRoutes } from './routes/health';
 import { programRoutes } from './routes/program';
@@ -40,12 +39,6 @@ export const RootStack = createStackNavigator({
         ...reminderRoutes,
         ...settingsRoutes,
       },
-    },
-    EntryForms: {
-      if: useIsOnboarded,
-      // The screen under a form stays attached, so that a save does not lay it out again.
-      screenOptions: { detachPreviousScreen: false },
-      screens: entryFormRoutes,
     },
     // Health Connect may ask for this page before onboarding is done.
     Always: { screens: { Privacy: PrivacyScreen } },
