@@ -38,7 +38,10 @@ export interface Diary {
   /** The latest entry of each supplement, newest first. */
   readSupplements(): Promise<Supplement[]>;
   readBasis(): Promise<ScoringBasis>;
-  /** Upserts `entry` by kind and id. This and the next two return the changed days, as committed. */
+  /**
+   * Upserts `entry` by kind and id. This and the next two return the days that rescoring last read,
+   * which omit the earlier day of an entry moved by 60 days or more.
+   */
   save(entry: Entry): Promise<DiaryDay[]>;
   remove(entry: Entry): Promise<DiaryDay[]>;
   markNoSymptoms(day: DayKey, isMarked: boolean): Promise<DiaryDay[]>;
